@@ -47,6 +47,11 @@ export interface District {
 export interface Geography {
   /** Those whose outline meets the view, nearest its centre first. */
   municipalitiesIn(view: Bounds): Promise<Municipality[]>;
+  /**
+   * Whether more than `limit` outlines meet the view. It reads only what the answer hangs on, which for
+   * a wide view is nothing, so ask it before `municipalitiesIn`.
+   */
+  hasMoreMunicipalitiesThan(limit: number, view: Bounds): Promise<boolean>;
   municipalityAt(point: LatLng): Promise<Municipality | null>;
   municipality(code: string): Promise<Municipality | null>;
   municipalityOutline(code: string): Promise<MultiPolygon>;

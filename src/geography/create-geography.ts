@@ -1,0 +1,100 @@
+import { LRUCache } from 'lru-cache';
+import type { MultiPolygon } from 'geojson';
+import { feature } from 'topojson-client';
+import { INDEX_PATH, municipalityPath, readVersioned, type MunicipalityFile } from './file-formats';
+import { matchDistricts } from './match-districts';
+import { readMunicipalities } from './municipality-index';
+import { boundsMeet, outlineMeets, pointBounds, surelyMeets } from './outline-in-view';
+import type { Bounds, Geography, GeographyReader, Municipality } from './types';
+import { isFormerWard } from './ward-changes';
+
+/** A few searches' worth, with the neighbours that their views touch. */
+const CACHED_MUNICIPALITIES = 96;
+
+/** Keeps the last `max` loads, finished or not, and forgets one that fails. */
+function cachedLoader<Value>(max: number, load: (key: string) => Promise<Value>) {
+  const cache: LRUCache<string, Promise<Value>> = new LRUCache({
+    max,
+    memoMethod: (key) =>
+      load(key).catch((error: unknown) => {
+        cache.delete(key);
+        throw error;
+      }),
+  });
+  return (key: string) => cache.memo(key);
+}
+
+function nearestFirst(municipalities: Municipality[], [west, south, east, north]: Bounds): Municipality[] {
+  const lat = (south + north) / 2;
+  const lng = (west + east) / 2;
+  const lngScale = Math.cos((lat * Math.PI) / 180);
+  const distance = ({ centre }: Municipality) => Math.hypot(centre.lat - lat, (centre.lng - lng) * lngScale);
+  return municipalities.sort((a, b) => distance(a) - distance(b));
+}
+
+export function createGeography(read: GeographyReader): Geography {
+  const loadIndex = cachedLoader(1, async () => {
+    const all = await readMunicipalities(read);
+    return {
+      current: all.filter(({ code }) => !isFormerWard(code)),
+      byCode: new Map(all.map((each) => [each.code, each])),
+    };
+  });
+  const loadFile = cachedLoader(CACHED_MUNICIPALITIES, async (code) => {
+    const found = await municipality(code);
+    if (!found) throw new Error(`No municipality has the code ${code}.`);
+    return { municipality: found, file: await readVersioned<MunicipalityFile>(read, municipalityPath(code)) };
+  });
+  const municipalityOutline = cachedLoader<MultiPolygon>(CACHED_MUNICIPALITIES, async (code) => {
+    const { topology } = (await loadFile(code)).file;
+    return feature(topology, topology.objects.outline).geometry;
+  });
+
+  async function municipality(code: string): Promise<Municipality | null> {
+    return (await loadIndex(INDEX_PATH)).byCode.get(code) ?? null;
+  }
+
+  /** Those that the index shows to meet the view, and those for which only the outline can tell. */
+  async function candidatesIn(view: Bounds) {
+    const sure: Municipality[] = [];
+    const unsure: Municipality[] = [];
+    for (const each of (await loadIndex(INDEX_PATH)).current) {
+      if (boundsMeet(each.bounds, view)) (surelyMeets(each, view) ? sure : unsure).push(each);
+    }
+    return { sure, unsure };
+  }
+
+  async function thoseMeeting(view: Bounds, candidates: Municipality[]): Promise<Municipality[]> {
+    const outlines = await Promise.all(candidates.map(({ code }) => municipalityOutline(code)));
+    return candidates.filter((_, at) => outlineMeets(outlines[at]!, view));
+  }
+
+  async function municipalitiesIn(view: Bounds): Promise<Municipality[]> {
+    const { sure, unsure } = await candidatesIn(view);
+    return nearestFirst([...sure, ...(await thoseMeeting(view, unsure))], view);
+  }
+
+  async function hasMoreMunicipalitiesThan(limit: number, view: Bounds): Promise<boolean> {
+    const { sure, unsure } = await candidatesIn(view);
+    const waiting = nearestFirst(unsure, view);
+    let count = sure.length;
+    while (count <= limit && count + waiting.length > limit) {
+      count += (await thoseMeeting(view, waiting.splice(0, limit + 1 - count))).length;
+    }
+    return count > limit;
+  }
+
+  return {
+    municipality,
+    municipalityOutline,
+    municipalitiesIn,
+    hasMoreMunicipalitiesThan,
+    async municipalityAt(point) {
+      return (await municipalitiesIn(pointBounds(point)))[0] ?? null;
+    },
+    async matchDistricts(code, names) {
+      const loaded = await loadFile(code);
+      return matchDistricts(loaded.municipality, loaded.file, names);
+    },
+  };
+}
