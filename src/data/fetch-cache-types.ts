@@ -3,6 +3,9 @@ import type { Period, Quarter } from '@/domain/quarter';
 import type { RowTable } from '@/domain/row-table';
 import type { FailureReason } from './transaction-source';
 
+/** About 1.8 million rows. Past it, the municipalities that were used least recently go. */
+export const MAX_CACHE_BYTES = 50_000_000;
+
 export type QuarterState = { quarter: Quarter } & (
   | { state: 'ready' | 'unpublished' }
   /** Its rows are in the table, but they are past their time and nothing fresher could be had. */

@@ -75,4 +75,6 @@ export interface UserData {
   schemes: NamedList<Colouring>;
   savedTransactions: NotedList<Transaction>;
   priceChecks: NotedList<PriceCheck>;
+  /** Finishes pending writes and lets go of the storage. */
+  close(): Promise<void>;
 }

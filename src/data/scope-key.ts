@@ -1,0 +1,4 @@
+import type { RowScope } from '@/domain/mlit-row';
+
+export const scopeKey = ({ origin, category, municipalityCode }: RowScope): string =>
+  `${origin}/${category}/${municipalityCode}`;

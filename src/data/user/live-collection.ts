@@ -1,0 +1,119 @@
+import PQueue from 'p-queue';
+import type { Documents, Edit, Identified } from '../storage/documents';
+import type { Live } from '../user-data-types';
+import { applyChange, type Change } from './change';
+import type { Journal } from './journal';
+
+/** Runs a write, and may run it again. */
+export type Attempt = <T>(write: () => Promise<T>) => Promise<T>;
+
+function setOrDelete<T>(documents: Map<string, T>, id: string, document: T | undefined) {
+  if (document) documents.set(id, document);
+  else documents.delete(id);
+}
+
+/** A whole collection in memory. A change shows at once, and is taken back if it cannot be stored. */
+export class LiveCollection<T extends Identified> {
+  /** Resolves once the collection is read. One that cannot be read is empty. */
+  readonly ready: Promise<void>;
+  private readonly queue = new PQueue({ concurrency: 1 });
+  private readonly listeners = new Set<() => void>();
+  private stored?: Map<string, T>;
+  /** Oldest first. */
+  private readonly pending: Change<T>[] = [];
+  private nextCommit?: Promise<void>;
+  private current?: T[];
+
+  constructor(
+    private readonly opened: Promise<Documents<T>>,
+    private readonly journal: Journal<T>,
+    private readonly attempt: Attempt = (write) => write(),
+  ) {
+    this.ready = this.queue.add(async () => {
+      await this.read().catch(() => (this.stored = new Map()));
+      this.publish();
+    });
+  }
+
+  /** The documents through `present`, which runs only when they have changed. */
+  view<V>(present: (documents: T[]) => V): Live<V | undefined> {
+    let shown: { documents?: T[]; value?: V } = {};
+    return {
+      get: () => {
+        const documents = this.current;
+        if (documents && documents !== shown.documents) shown = { documents, value: present(documents) };
+        return shown.value;
+      },
+      subscribe: (onChange) => {
+        this.listeners.add(onChange);
+        return () => void this.listeners.delete(onChange);
+      },
+    };
+  }
+
+  /** Changes made during one commit share the next, so fast typing builds no backlog. */
+  write(...changes: Change<T>[]): Promise<void> {
+    this.pending.push(...changes);
+    this.record(changes, this.pending);
+    const committed = (this.nextCommit ??= this.ready.then(() => this.queue.add(() => this.commit())));
+    this.publish();
+    return committed;
+  }
+
+  async settled(): Promise<void> {
+    await this.ready;
+    await this.nextCommit?.catch(() => {});
+    await this.queue.onIdle();
+  }
+
+  private async read() {
+    const documents = await this.opened;
+    documents.watch((ids) => void this.queue.add(() => this.reread(documents, ids)).catch(() => {}));
+    this.stored = new Map((await documents.all()).map((document) => [document.id, document]));
+
+    const left = this.journal.read().filter(({ id }) => !this.pending.some((change) => change.id === id));
+    // Nobody is there to be told of a failure, so they go back to wait for the next start.
+    if (left.length > 0) this.write(...left).catch(() => this.record(left, left));
+  }
+
+  /** Another tab's news can be older than our own last write, so the storage has the last word. */
+  private async reread(documents: Documents<T>, ids: string[]) {
+    for (const id of ids) setOrDelete(this.stored!, id, await documents.get(id));
+    this.publish();
+  }
+
+  private async commit() {
+    this.nextCommit = undefined;
+    const changes = this.pending.slice();
+    const edits = new Map<string, Edit<T>>();
+    for (const { id } of changes) {
+      edits.set(id, (stored) => changes.filter((change) => change.id === id).reduce(applyChange, stored));
+    }
+    try {
+      const documents = await this.opened;
+      const results = await this.attempt(() => documents.edit(edits));
+      results.forEach((document, id) => setOrDelete(this.stored!, id, document));
+    } finally {
+      this.pending.splice(0, changes.length);
+      this.record(changes, this.pending);
+      this.publish();
+    }
+  }
+
+  /** Brings the journal up to date for the documents that `touched` names. */
+  private record(touched: Change<T>[], unstored: Change<T>[]) {
+    for (const id of new Set(touched.map((change) => change.id))) {
+      const changes = unstored.filter((change) => change.id === id);
+      this.journal.set(id, changes);
+    }
+  }
+
+  private publish() {
+    if (!this.stored) return;
+    const shown = new Map(this.stored);
+    for (const change of this.pending)
+      setOrDelete(shown, change.id, applyChange(shown.get(change.id), change));
+    this.current = Array.from(shown.values());
+    this.listeners.forEach((onChange) => onChange());
+  }
+}
