@@ -1,0 +1,95 @@
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import etagOf from 'etag';
+import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
+import { packBundle } from '@/domain/row-bundle';
+import type { Context } from '../context';
+import { readQuarters, type QuartersQuery } from '../store/read-quarters';
+import type { YearStore } from '../store/year-store';
+
+const MEMORY_BYTES = 64 * 2 ** 20;
+const MAX_AGE_MS = 60 * 60 * 1000;
+/** The best quality saves a sixth more, and takes some fifty times as long. */
+const BROTLI_QUALITY = { quick: 5, best: 11 };
+const MAX_WAITING_TO_SHRINK = 100;
+
+interface Body {
+  /** Weak, as every encoding shares it. */
+  etag: string;
+  identity: Buffer;
+  gzip: Buffer;
+  br: Buffer;
+  quality: keyof typeof BROTLI_QUALITY;
+}
+
+export interface PreparedReply {
+  body: Body;
+  /** No quarter failed. */
+  isComplete: boolean;
+  /** Epoch milliseconds. */
+  expiresAt: number;
+}
+
+const brotli = (bytes: Buffer, quality: Body['quality']) =>
+  promisify(brotliCompress)(bytes, {
+    params: {
+      [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY[quality],
+      [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length,
+    },
+  });
+
+async function compress(identity: Buffer, old: Body | undefined): Promise<Body> {
+  const etag = etagOf(identity, { weak: true });
+  if (old?.etag === etag) return old;
+  const [gzipped, br] = await Promise.all([promisify(gzip)(identity), brotli(identity, 'quick')]);
+  return { etag, identity, gzip: gzipped, br, quality: 'quick' };
+}
+
+const keyOf = ({ scope, quarters }: QuartersQuery) =>
+  `${scope.category}/${scope.municipalityCode}/${quarters.join()}`;
+
+/** Replies that are ready to send, each built once however many ask for it. */
+export function createReplyCache({ counts, timings, log }: Context, store: YearStore) {
+  const shrinking = new PQueue({ concurrency: 1 });
+  const replies = new LRUCache<string, PreparedReply, QuartersQuery>({
+    maxSize: MEMORY_BYTES,
+    // A small buffer is a view that keeps a larger allocation alive.
+    sizeCalculation: ({ body }) =>
+      body.identity.buffer.byteLength + body.gzip.buffer.byteLength + body.br.buffer.byteLength,
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, old, { context: query }) {
+      const { found, isComplete, expiresAt } = await readQuarters(store, timings, query);
+      const body = await compress(Buffer.from(JSON.stringify(packBundle(query.scope, found))), old?.body);
+      // One made of stale years stands for a moment only, until their refresh may have come.
+      const lifeMs = Math.min(Math.max(expiresAt - Date.now(), timings.retryMs), MAX_AGE_MS);
+      return { body, isComplete, expiresAt: isComplete ? Date.now() + lifeMs : 0 };
+    },
+  });
+
+  /** A reply that is asked for again earns the best compression. Nobody waits for it. */
+  function shrinkLater(body: Body) {
+    if (body.quality === 'best' || shrinking.size >= MAX_WAITING_TO_SHRINK) return;
+    body.quality = 'best';
+    shrinking
+      .add(async () => (body.br = await brotli(body.identity, 'best')))
+      .catch((err: unknown) => log.error({ err }, 'A reply could not be compressed further'));
+  }
+
+  return {
+    find(query: QuartersQuery): PreparedReply | undefined {
+      const reply = replies.get(keyOf(query));
+      if (!reply || reply.expiresAt <= Date.now()) return undefined;
+      counts.replies.hits++;
+      shrinkLater(reply.body);
+      return reply;
+    },
+
+    build(query: QuartersQuery): Promise<PreparedReply> {
+      counts.replies.misses++;
+      return replies.forceFetch(keyOf(query), { context: query, forceRefresh: true });
+    },
+
+    close: () => shrinking.clear(),
+  };
+}

@@ -1,0 +1,14 @@
+import { isStillFilling, quarterInJapan, quarterOf, type Quarter } from '@/domain/quarter';
+import type { Timings } from '../timings';
+
+/** No later quarter can have been published, so MLIT is not asked about one. */
+export const lastEndedQuarter = (): Quarter => quarterInJapan(Date.now()) - 1;
+
+/** The quarter that comes out around a given time: each appears 3–4 months after it ends. */
+export const quarterDueAt = (time: number): Quarter => quarterInJapan(time) - 2;
+
+/** When a year's copy is due for a refresh, in epoch milliseconds. */
+export function freshUntil(year: number, fetchedAt: number, timings: Timings): number {
+  const wasFilling = isStillFilling(quarterOf(year, 4), quarterDueAt(fetchedAt));
+  return fetchedAt + (wasFilling ? timings.fillingYearMs : timings.settledYearMs);
+}
