@@ -1,6 +1,6 @@
-import { LRUCache } from 'lru-cache';
 import type { MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
+import { cachedLoader } from './cached-loader';
 import { INDEX_PATH, municipalityPath, readVersioned, type MunicipalityFile } from './file-formats';
 import { matchDistricts } from './match-districts';
 import { readMunicipalities } from './municipality-index';
@@ -10,19 +10,6 @@ import { isFormerWard } from './ward-changes';
 
 /** A few searches' worth, with the neighbours that their views touch. */
 const CACHED_MUNICIPALITIES = 96;
-
-/** Keeps the last `max` loads, finished or not, and forgets one that fails. */
-function cachedLoader<Value>(max: number, load: (key: string) => Promise<Value>) {
-  const cache: LRUCache<string, Promise<Value>> = new LRUCache({
-    max,
-    memoMethod: (key) =>
-      load(key).catch((error: unknown) => {
-        cache.delete(key);
-        throw error;
-      }),
-  });
-  return (key: string) => cache.memo(key);
-}
 
 function nearestFirst(municipalities: Municipality[], [west, south, east, north]: Bounds): Municipality[] {
   const lat = (south + north) / 2;

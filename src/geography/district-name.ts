@@ -1,4 +1,36 @@
-const CHOME = /[0-9０-９〇一二三四五六七八九十]+丁目$/;
+import { COMMON_FORMS } from './character-variants';
 
-/** A town's name as MLIT gives it: without its 丁目. */
-export const withoutChome = (name: string): string => name.replace(CHOME, '') || name;
+const KANJI_DIGITS = '〇一二三四五六七八九';
+/** One well-formed number, so that 与一一丁目 keeps its 与一. */
+export const NUMBER =
+  '(?:[0-9０-９]+|[一二三四五六七八九]〇|[二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])';
+const CHOME = new RegExp(`${NUMBER}丁目[東西南北]?$`);
+const OAZA = /大字|小字|字/g;
+
+/** A town's name as MLIT gives it: without its 丁目. One that is only a 丁目 stays whole. */
+export function withoutChome(name: string): string {
+  const town = name.replace(CHOME, '');
+  return withoutOaza(town) ? town : name;
+}
+
+/** Without 大字 and 字, which one source writes and another leaves out. */
+export const withoutOaza = (name: string): string => name.replace(OAZA, '');
+
+/** False for the ways in which MLIT and the gazetteer say that an address has no district. */
+export const isDistrictName = (name: string): boolean => !/^\s*([(（]大字なし[)）])?\s*$/.test(name);
+
+const digitOf = (kanji: string) => String(KANJI_DIGITS.indexOf(kanji));
+
+/**
+ * One form for all spellings of a name, to compare by and never to show: widths, spaces, numerals
+ * (十一, 一一, １１), old kanji (鷄, 鶏) and linking kana (ヶ, ケ, が).
+ */
+export function foldName(name: string): string {
+  let folded = '';
+  for (const character of name.normalize('NFKC').replace(/[\s・,、]/g, '')) {
+    folded += COMMON_FORMS.get(character) ?? character;
+  }
+  return folded
+    .replace(/([二三四五六七八九])?十([一二三四五六七八九])?/g, (_, tens = '一', ones = '〇') => tens + ones)
+    .replace(/[〇一二三四五六七八九]/g, digitOf);
+}
