@@ -42,7 +42,11 @@ export async function openUserData(storage: DeviceStorage): Promise<UserData> {
     const documents = settings.ready
       .then(() => database)
       .then((opened) => atTheCachesExpense(() => openCollection<T>(opened, name)));
-    const list = new LiveCollection(documents, new Journal<T>(storage, name), atTheCachesExpense);
+    const list = new LiveCollection(documents, new Journal<T>(storage, name), (write) => {
+      // Only now that there is something to lose, since Firefox puts the question to the person.
+      storage.persist?.();
+      return atTheCachesExpense(write);
+    });
     collections.push(list);
     return list;
   }

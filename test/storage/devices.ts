@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -21,8 +22,20 @@ export function createPhone() {
 /** A browser's storage, empty. */
 export function createBrowser(): DeviceStorage {
   const items = new Map<string, string>();
+  const dexie = getRxStorageDexie({ indexedDB: new IDBFactory(), IDBKeyRange });
+  const profile = randomUUID();
   return {
-    rxStorage: getRxStorageDexie({ indexedDB: new IDBFactory(), IDBKeyRange }),
+    rxStorage: {
+      name: dexie.name,
+      rxdbVersion: dexie.rxdbVersion,
+      // RxDB shares Dexie connections by name across the process, and so across tests.
+      createStorageInstance: (params) =>
+        dexie.createStorageInstance({
+          ...params,
+          databaseName: `${params.databaseName}-${profile}`,
+          options: {},
+        }),
+    },
     multiInstance: true,
     journal: {
       get length() {
@@ -35,3 +48,52 @@ export function createBrowser(): DeviceStorage {
     },
   };
 }
+
+export const DEVICES = [
+  { device: 'SQLite', createDevice: createPhone },
+  { device: 'IndexedDB', createDevice: createBrowser },
+];
+
+/** The same storage from another tab. RxDB lets one process open a database twice only under two names. */
+export const inAnotherTab = (storage: DeviceStorage): DeviceStorage => ({
+  ...storage,
+  rxStorage: {
+    name: randomUUID(),
+    rxdbVersion: storage.rxStorage.rxdbVersion,
+    createStorageInstance: (params) => storage.rxStorage.createStorageInstance(params),
+  },
+});
+
+/** The same storage, with a `beforeWrite` that a test can set to watch, hold up or fail each write. */
+export function withWriteHook(storage: DeviceStorage) {
+  const hooked = { ...inAnotherTab(storage), beforeWrite: (_ids: string[]): unknown => undefined };
+  hooked.rxStorage.createStorageInstance = async (params) => {
+    const instance = await storage.rxStorage.createStorageInstance(params);
+    const bulkWrite = instance.bulkWrite.bind(instance);
+    instance.bulkWrite = async (writes, context) => {
+      await hooked.beforeWrite(writes.map(({ document }) => document.id));
+      return bulkWrite(writes, context);
+    };
+    return instance;
+  };
+  return hooked;
+}
+
+/** Holds up every write until the function that it returns is called. */
+export function holdWrites(storage: ReturnType<typeof withWriteHook>): () => void {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  storage.beforeWrite = () => released;
+  return release;
+}
+
+export const failWrite = () => Promise.reject(new Error('database or disk is full'));
+
+/** A storage that cannot be opened at all. */
+export const createBrokenDevice = (): DeviceStorage => ({
+  multiInstance: false,
+  rxStorage: createSqliteStorage({
+    openDatabaseAsync: () => Promise.reject(new Error('unable to open database file')),
+    deleteDatabaseAsync: () => Promise.reject(new Error('unable to delete database file')),
+  }),
+});

@@ -6,8 +6,11 @@ export interface Ledger {
   sizes: [entryId: string, bytes: number][];
 }
 
-export const totalBytes = (ledger: Ledger | undefined): number =>
-  ledger?.sizes.reduce((sum, [, bytes]) => sum + bytes, 0) ?? 0;
+export function totalBytes(ledger: Ledger | undefined): number {
+  const total = ledger?.sizes.reduce((sum, [, bytes]) => sum + bytes, 0) ?? 0;
+  if (!Number.isFinite(total)) throw new Error("The cache's ledger is damaged.");
+  return total;
+}
 
 /** Moves the used entries to the end. Their sizes are `undefined` where they were only read. */
 export function recordUses(

@@ -9,4 +9,6 @@ export interface DeviceStorage {
   multiInstance: boolean;
   /** Holds changes until they are stored, on a platform where closing the app cuts writes short. */
   journal?: SyncStorage;
+  /** Asks a platform that may drop an app's data, when short of space, not to. */
+  persist?: () => void;
 }

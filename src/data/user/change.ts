@@ -5,9 +5,15 @@ export interface Change<T> {
   initial: T | null;
   /** The fields to set. The others stay as they are stored. */
   patch?: Partial<T>;
+  /** Epoch milliseconds. */
+  changedAt: number;
 }
 
-export function applyChange<T>(document: T | undefined, { initial, patch }: Change<T>): T | undefined {
+/** A document carries the time of its last change, so that an older one is never replayed over it. */
+export type Stamped<T> = T & { changedAt?: number };
+
+export function applyChange<T>(document: Stamped<T> | undefined, change: Change<T>): Stamped<T> | undefined {
+  const { initial, patch, changedAt } = change;
   if (initial === null) return undefined;
-  return patch ? { ...(document ?? initial), ...patch } : (document ?? initial);
+  return document && !patch ? document : { ...(document ?? initial), ...patch, changedAt };
 }

@@ -16,7 +16,7 @@ export function createNamedList<T>(
 ): NamedList<T> {
   const view = collection.view((entries) =>
     entries
-      .map((entry) => ({ ...entry, value: { ...defaults, ...entry.value } }))
+      .map(({ id, name, value, createdAt }) => ({ id, name, value: { ...defaults, ...value }, createdAt }))
       .sort((a, b) => b.createdAt - a.createdAt),
   );
   return {

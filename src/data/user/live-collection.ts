@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import type { Documents, Edit, Identified } from '../storage/documents';
 import type { Live } from '../user-data-types';
-import { applyChange, type Change } from './change';
+import { applyChange, type Change, type Stamped } from './change';
 import type { Journal } from './journal';
 
 /** Runs a write, and may run it again. */
@@ -18,7 +18,7 @@ export class LiveCollection<T extends Identified> {
   readonly ready: Promise<void>;
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly listeners = new Set<() => void>();
-  private stored?: Map<string, T>;
+  private stored?: Map<string, Stamped<T>>;
   /** Oldest first. */
   private readonly pending: Change<T>[] = [];
   private nextCommit?: Promise<void>;
@@ -51,13 +51,8 @@ export class LiveCollection<T extends Identified> {
     };
   }
 
-  /** Changes made during one commit share the next, so fast typing builds no backlog. */
-  write(...changes: Change<T>[]): Promise<void> {
-    this.pending.push(...changes);
-    this.record(changes, this.pending);
-    const committed = (this.nextCommit ??= this.ready.then(() => this.queue.add(() => this.commit())));
-    this.publish();
-    return committed;
+  write(...changes: Omit<Change<T>, 'changedAt'>[]): Promise<void> {
+    return this.enqueue(changes.map((change) => ({ ...change, changedAt: Date.now() })));
   }
 
   async settled(): Promise<void> {
@@ -70,16 +65,31 @@ export class LiveCollection<T extends Identified> {
     const documents = await this.opened;
     documents.watch((ids) => void this.queue.add(() => this.reread(documents, ids)).catch(() => {}));
     this.stored = new Map((await documents.all()).map((document) => [document.id, document]));
+    this.replayJournal(this.stored);
+  }
 
-    const left = this.journal.read().filter(({ id }) => !this.pending.some((change) => change.id === id));
+  /** Finishes what a closed tab left, unless the document has been changed since. */
+  private replayJournal(stored: Map<string, Stamped<T>>) {
+    const isLatest = ({ id, changedAt }: Change<T>) =>
+      changedAt >= (stored.get(id)?.changedAt ?? 0) && !this.pending.some((change) => change.id === id);
+    const left = this.journal.read().filter(isLatest);
     // Nobody is there to be told of a failure, so they go back to wait for the next start.
-    if (left.length > 0) this.write(...left).catch(() => this.record(left, left));
+    if (left.length > 0) this.enqueue(left).catch(() => this.record(left, left));
   }
 
   /** Another tab's news can be older than our own last write, so the storage has the last word. */
   private async reread(documents: Documents<T>, ids: string[]) {
     for (const id of ids) setOrDelete(this.stored!, id, await documents.get(id));
     this.publish();
+  }
+
+  /** Changes made during one commit share the next, so fast typing builds no backlog. */
+  private enqueue(changes: Change<T>[]) {
+    this.pending.push(...changes);
+    this.record(changes, this.pending);
+    const committed = (this.nextCommit ??= this.ready.then(() => this.queue.add(() => this.commit())));
+    this.publish();
+    return committed;
   }
 
   private async commit() {

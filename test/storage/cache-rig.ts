@@ -1,0 +1,35 @@
+import { onTestFinished } from 'vitest';
+import { createFetchCache } from '@/data/open-stores';
+import type { DeviceStorage } from '@/data/storage/types';
+import type { QuarterRecords, RecordsQuery } from '@/data/transaction-source';
+import type { RowScope } from '@/domain/mlit-row';
+import { quarterKey, quartersOf, type Period } from '@/domain/quarter';
+import { decodeRows, encodeRows, wholeTable, type RowTable } from '@/domain/row-table';
+import { inventRows } from './invented-rows';
+
+export const rowsIn = ({ table }: { table: RowTable }) => decodeRows(wholeTable(table));
+
+export const expectedRows = (scope: RowScope, period: Period, count?: number) =>
+  rowsIn({ table: encodeRows(quartersOf(period).flatMap((quarter) => inventRows(scope, quarter, count))) });
+
+/** A source of invented rows that notes what it is asked, and caches on `storage` in front of it. */
+export function createCacheRig(storage: DeviceStorage) {
+  const source = {
+    asked: [] as string[],
+    rowsPerQuarter: 3,
+    /** What to answer in place of rows, by quarter. */
+    answers: {} as Record<string, QuarterRecords | Promise<QuarterRecords>>,
+    async getRecords({ quarter, ...scope }: RecordsQuery): Promise<QuarterRecords> {
+      source.asked.push(quarterKey(quarter));
+      const rows = wholeTable(encodeRows(inventRows(scope, quarter, source.rowsPerQuarter)));
+      return source.answers[quarterKey(quarter)] ?? { status: 'rows', rows };
+    },
+  };
+  /** Each call is another start of the app, or another tab. */
+  function openCache(maxBytes?: number) {
+    const cache = createFetchCache(storage, source, maxBytes);
+    onTestFinished(() => cache.written());
+    return cache;
+  }
+  return { source, openCache };
+}
