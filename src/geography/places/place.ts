@@ -1,4 +1,5 @@
-import type { Bounds, Camera, LatLng } from '../types';
+import type { Camera, LatLng } from '../types';
+import type { Size } from '../viewport';
 
 export const PLACE_KINDS = ['prefecture', 'municipality', 'station', 'town'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
@@ -20,9 +21,6 @@ export interface Place {
   /** For a town, or the town that a station stands in: its name as MLIT writes it. */
   district: string | null;
   point: LatLng;
-  /** Known for prefectures and municipalities. */
-  bounds: Bounds | null;
-  /** Shows the place on a phone. */
   camera: Camera;
 }
 
@@ -31,6 +29,8 @@ export interface PlaceQuery {
   kinds?: readonly PlaceKind[];
   /** Of places that match equally well, those near this point come first. */
   near?: LatLng;
+  /** What each place's camera is to fit. By default, a phone's map. */
+  mapSize?: Size;
 }
 
 /** In characters. Enough for an address with its postcode and building. */
