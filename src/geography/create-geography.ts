@@ -2,7 +2,7 @@ import type { MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
 import { cachedLoader } from './cached-loader';
 import { INDEX_PATH, municipalityPath, readVersioned, type MunicipalityFile } from './file-formats';
-import { matchDistricts } from './match-districts';
+import { createDistrictMatcher } from './match-districts';
 import { readMunicipalities } from './municipality-index';
 import { boundsMeet, outlineMeets, pointBounds, surelyMeets } from './outline-in-view';
 import type { Bounds, Geography, GeographyReader, Municipality } from './types';
@@ -30,10 +30,11 @@ export function createGeography(read: GeographyReader): Geography {
   const loadFile = cachedLoader(CACHED_MUNICIPALITIES, async (code) => {
     const found = await municipality(code);
     if (!found) throw new Error(`No municipality has the code ${code}.`);
-    return { municipality: found, file: await readVersioned<MunicipalityFile>(read, municipalityPath(code)) };
+    const file = await readVersioned<MunicipalityFile>(read, municipalityPath(code));
+    return { topology: file.topology, match: createDistrictMatcher(found, file) };
   });
   const municipalityOutline = cachedLoader<MultiPolygon>(CACHED_MUNICIPALITIES, async (code) => {
-    const { topology } = (await loadFile(code)).file;
+    const { topology } = await loadFile(code);
     return feature(topology, topology.objects.outline).geometry;
   });
 
@@ -80,8 +81,7 @@ export function createGeography(read: GeographyReader): Geography {
       return (await municipalitiesIn(pointBounds(point)))[0] ?? null;
     },
     async matchDistricts(code, names) {
-      const loaded = await loadFile(code);
-      return matchDistricts(loaded.municipality, loaded.file, names);
+      return (await loadFile(code)).match(names);
     },
   };
 }

@@ -24,14 +24,29 @@ export interface IndexFile {
   municipalities: MunicipalityEntry[];
 }
 
-/** `pieces` are positions in the topology's `pieces`. The pin is inside one of them, if there are any. */
-export type TownEntry = [name: string, romaji: string | null, pin: LngLat | null, pieces: number[]];
+/** A town of the gazetteer, or a census name that belongs to none. */
+export interface TownEntry {
+  name: string;
+  romaji?: string;
+  /** Positions in the topology's `pieces`. No two towns share one. */
+  pieces?: number[];
+  /** Deep inside its pieces. */
+  pin?: LngLat;
+  /** Its gazetteer point, where it has no ground or may lose it to a more exact name. */
+  point?: LngLat;
+  /** Its pieces hold its gazetteer points, but none bears its name. */
+  isInferred?: true;
+}
 
 export interface MunicipalityFile {
   version: number;
-  /** The pieces tile the municipality's land. Each is the census areas of one town, merged. */
+  /** The pieces tile the municipality's land. Each is the census areas of one name and one town, merged. */
   topology: Topology<{ pieces: GeometryCollection; outline: MultiPolygon }>;
+  /** The census name of each piece, or empty if that is its town's. */
+  pieceNames: string[];
   towns: TownEntry[];
+  /** Those 小字 that MLIT may name, with their town's name in front. */
+  sections: [name: string, point: LngLat][];
 }
 
 export async function readVersioned<File extends { version: number }>(

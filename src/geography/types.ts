@@ -31,15 +31,17 @@ export interface Municipality {
 }
 
 export interface District {
-  /** `13120/豊玉北`. */
+  /** `13120/豊玉北`. The same for every spelling, and its name part finds the district again. */
   key: string;
   municipalityCode: string;
-  /** Empty for sales that name no district. */
+  /** As it was asked for, trimmed. Empty for sales that name no district. */
   name: string;
   romaji: string | null;
   /** Where its pin goes: inside its outline, if it has one. */
   centre: LatLng;
   outline: MultiPolygon | null;
+  /** Set where the outline is that of census areas which hold its gazetteer points but not its name. */
+  isInferred?: true;
   /** What `centre` rests on: its own outline, its own gazetteer point, or only its municipality's centre. */
   placement: 'outline' | 'point' | 'municipality';
 }
