@@ -1,10 +1,11 @@
+import type { IAxiosRetryConfig } from 'axios-retry';
 import DataLoader from 'dataloader';
 import PQueue from 'p-queue';
 import type { RowScope } from '@/domain/mlit-row';
 import { transactionsPath } from '@/domain/proxy-api';
 import { MAX_PERIOD_QUARTERS, type Quarter } from '@/domain/quarter';
 import { unpackBundle, type BundledQuarter } from '@/domain/row-bundle';
-import { createProxyHttp, failureReasonOf } from './proxy-http';
+import { createProxyHttp, failureReasonOf, isBusyOrFailing } from './proxy-http';
 import { scopeKey } from './scope-key';
 import type { QuarterRecords, TransactionSource } from './transaction-source';
 
@@ -26,14 +27,24 @@ export function createHttpSource(proxyUrl: string): TransactionSource {
 
   async function request(scope: RowScope, quarters: readonly Quarter[], signal: AbortSignal) {
     const path = transactionsPath(scope, Array.from(new Set(quarters)));
+    let bundled: Map<Quarter, BundledQuarter> | undefined;
+    // A failed quarter is MLIT's 429 or 5xx inside a 200, so it gets the same retries.
+    const retries: IAxiosRetryConfig = {
+      retryCondition: (error) => isBusyOrFailing(error) || error.response?.status === 200,
+      validateResponse({ status, data }) {
+        if (status !== 200) return false;
+        bundled = unpackBundle(data, scope);
+        return Array.from(bundled.values()).every((entry) => entry.status !== 'failed');
+      },
+    };
     try {
-      const reply = await queue.add(() => http.get<unknown>(path, { signal }), { signal });
-      const bundled = unpackBundle(reply.data, scope);
-      return quarters.map((quarter) => recordsOf(bundled.get(quarter)));
+      await queue.add(() => http.get(path, { signal, 'axios-retry': retries }), { signal });
     } catch (error) {
       if (signal.aborted) throw error;
-      return quarters.map((): QuarterRecords => ({ status: 'failed', reason: failureReasonOf(error) }));
+      const failure: QuarterRecords = { status: 'failed', reason: failureReasonOf(error) };
+      if (!bundled) return quarters.map(() => failure);
     }
+    return quarters.map((quarter) => recordsOf(bundled?.get(quarter)));
   }
 
   return {

@@ -1,9 +1,12 @@
-import axios, { isAxiosError, type AxiosInstance } from 'axios';
+import axios, { isAxiosError, type AxiosError, type AxiosInstance } from 'axios';
 import axiosRetry from 'axios-retry';
 import type { FailureReason } from './transaction-source';
 
 const TIMEOUT_MS = 15_000;
 const RETRY_DELAYS_MS = [1000, 4000];
+
+export const isBusyOrFailing = ({ response }: AxiosError): boolean =>
+  !!response && (response.status === 429 || response.status >= 500);
 
 /** Every request to the proxy shares this timeout and these retries. A body that is not JSON rejects. */
 export function createProxyHttp(proxyUrl: string): AxiosInstance {
@@ -17,7 +20,7 @@ export function createProxyHttp(proxyUrl: string): AxiosInstance {
   });
   axiosRetry(http, {
     retries: RETRY_DELAYS_MS.length,
-    retryCondition: ({ response }) => !!response && (response.status === 429 || response.status >= 500),
+    retryCondition: isBusyOrFailing,
     retryDelay: (retry) => RETRY_DELAYS_MS[retry - 1]!,
     shouldResetTimeout: true,
   });
