@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
-import { destination, pino } from 'pino';
+import { pino } from 'pino';
 import { yearOf } from '@/domain/quarter';
+import { createLog } from './create-log';
 import { createProxy, type ProxyOptions } from './create-proxy';
 import type { readSettings } from './settings';
 import { lastEndedQuarter } from './store/calendar';
@@ -9,21 +10,14 @@ import { FIRST_YEAR, warmCache } from './warm';
 
 type Options = ProxyOptions & ReturnType<typeof readSettings>;
 
-/** JSON lines on standard output. When that is stuck or its disk is full, lines are lost, not requests. */
-function createLog(level: string) {
-  const output = destination({ sync: false, maxLength: 16 * 2 ** 20 });
-  output.on('error', () => {});
-  return pino({ level }, output);
-}
-
 export async function serve(options: Options): Promise<void> {
   const log = createLog(options.logLevel);
   const proxy = await createProxy({ ...options, log });
+  await proxy.listen({ port: options.port, host: options.host });
   closeWithGrace({ delay: DEFAULT_TIMINGS.patienceMs + 3000, logger: log }, async ({ signal, err }) => {
     log[err ? 'fatal' : 'info']({ signal, err }, 'Stopping');
     await proxy.close();
   });
-  await proxy.listen({ port: options.port, host: options.host });
 }
 
 export async function warm(options: Options, from = String(FIRST_YEAR)): Promise<void> {

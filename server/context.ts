@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { pino, type Logger } from 'pino';
 import type { Origin } from '@/domain/mlit-row';
 import { readMunicipalityCodes } from '@/geography/municipality-index';
+import { folderReader } from '../scripts/geo/folder-reader';
 import { createCounts, type Counts } from './counts';
 import { DEFAULT_TIMINGS, type Timings } from './timings';
 
@@ -34,8 +33,7 @@ export interface Context {
 
 export async function createContext(options: ContextOptions): Promise<Context> {
   const { upstream, geoDir, cacheDir, timings, log = pino({ enabled: false }) } = options;
-  const read = async (path: string) => JSON.parse(await readFile(join(geoDir, path), 'utf8')) as unknown;
-  const codes = await readMunicipalityCodes(read).catch((cause: Error) => {
+  const codes = await readMunicipalityCodes(folderReader(geoDir)).catch((cause: Error) => {
     throw new Error(`${geoDir} holds no geography that can be read: ${cause.message}`, { cause });
   });
   return {

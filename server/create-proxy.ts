@@ -24,6 +24,8 @@ export async function createProxy(options: ProxyOptions): Promise<FastifyInstanc
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new AccessLog(),
+    // With one line for each request, a logger that numbers requests would only cost time.
+    childLoggerFactory: (log, bindings, route) => (route.level ? log.child(bindings, route) : log),
     trustProxy: options.trustProxy ?? false,
     requestTimeout: 10_000,
     return503OnClosing: false,

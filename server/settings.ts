@@ -30,7 +30,7 @@ function wholeNumber(min: number, max: number) {
 // No message quotes a value: the key may have been put in the wrong setting.
 const schema = object({
   REINFOLIB_API_KEY: string()
-    .required('${path} is not set. Keys are free: apply at https://www.reinfolib.mlit.go.jp/api/request/')
+    .required('${path} is not set. Keys are free: apply at https://www.reinfolib.mlit.go.jp/')
     .matches(/^[!-~]+$/, '${path} may hold only ASCII letters, digits and signs, with no spaces.'),
   REINFOLIB_URL: string()
     .default(MLIT_URL)

@@ -1,6 +1,9 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
-export const pathOf = ({ url }: FastifyRequest): string => url.split('?', 1)[0]!;
+export function pathOf({ url }: FastifyRequest): string {
+  const end = url.indexOf('?');
+  return end < 0 ? url : url.slice(0, end);
+}
 
 /** One line for each request. The query is left out, as a link to the map holds coordinates. */
 export class AccessLog extends LogController {

@@ -7,7 +7,7 @@ import { quarterKey } from '@/domain/quarter';
 import type { Context } from '../context';
 import { TOKYO } from '../prefecture-year';
 import { ProxyError } from '../proxy-error';
-import { newestQuarter } from '../store/read-quarters';
+import { newestQuarter } from '../store/newest-quarter';
 import { createYearStore } from '../store/year-store';
 import { readQuery } from './read-query';
 import { createReplyCache, type PreparedReply } from './reply-cache';
@@ -48,9 +48,11 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
 
   app.get<{ Params: { code: string }; Querystring: Record<string, unknown> }>(
     '/api/transactions/:code',
-    async (request, reply) => {
+    (request, reply) => {
+      const prepared = replies.find(request.url);
+      if (prepared) return void send(request, reply, prepared);
       const query = readQuery(context, request.params.code, request.query);
-      return send(request, reply, replies.find(query) ?? (await patiently(replies.build(query))));
+      return patiently(replies.get(query)).then((built) => send(request, reply, built));
     },
   );
 

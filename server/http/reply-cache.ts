@@ -3,16 +3,17 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import etagOf from 'etag';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
+import { transactionsPath } from '@/domain/proxy-api';
 import { packBundle } from '@/domain/row-bundle';
 import type { Context } from '../context';
 import { readQuarters, type QuartersQuery } from '../store/read-quarters';
 import type { YearStore } from '../store/year-store';
 
-const MEMORY_BYTES = 64 * 2 ** 20;
+const MEMORY_BYTES = 48 * 2 ** 20;
 const MAX_AGE_MS = 60 * 60 * 1000;
-/** The best quality saves a sixth more, and takes some fifty times as long. */
+/** The best quality saves a sixth more, and takes far too long for anyone to wait on. */
 const BROTLI_QUALITY = { quick: 5, best: 11 };
-const MAX_WAITING_TO_SHRINK = 100;
+const MAX_WAITING_TO_SHRINK = 40;
 
 interface Body {
   /** Weak, as every encoding shares it. */
@@ -46,9 +47,6 @@ async function compress(identity: Buffer, old: Body | undefined): Promise<Body> 
   return { etag, identity, gzip: gzipped, br, quality: 'quick' };
 }
 
-const keyOf = ({ scope, quarters }: QuartersQuery) =>
-  `${scope.category}/${scope.municipalityCode}/${quarters.join()}`;
-
 /** Replies that are ready to send, each built once however many ask for it. */
 export function createReplyCache({ counts, timings, log }: Context, store: YearStore) {
   const shrinking = new PQueue({ concurrency: 1 });
@@ -76,18 +74,24 @@ export function createReplyCache({ counts, timings, log }: Context, store: YearS
       .catch((err: unknown) => log.error({ err }, 'A reply could not be compressed further'));
   }
 
-  return {
-    find(query: QuartersQuery): PreparedReply | undefined {
-      const reply = replies.get(keyOf(query));
-      if (!reply || reply.expiresAt <= Date.now()) return undefined;
-      counts.replies.hits++;
-      shrinkLater(reply.body);
-      return reply;
-    },
+  /** By its address as the app writes it, which spares a repeated request even its parsing. */
+  function find(path: string): PreparedReply | undefined {
+    const reply = replies.get(path);
+    if (!reply || reply.expiresAt <= Date.now()) return undefined;
+    counts.replies.hits++;
+    shrinkLater(reply.body);
+    return reply;
+  }
 
-    build(query: QuartersQuery): Promise<PreparedReply> {
+  return {
+    find,
+
+    async get(query: QuartersQuery): Promise<PreparedReply> {
+      const path = transactionsPath(query.scope, query.quarters);
+      const reply = find(path);
+      if (reply) return reply;
       counts.replies.misses++;
-      return replies.forceFetch(keyOf(query), { context: query, forceRefresh: true });
+      return replies.forceFetch(path, { context: query, forceRefresh: true });
     },
 
     close: () => shrinking.clear(),

@@ -6,25 +6,13 @@ import { prefectureCodeOf } from '@/geography/file-formats';
 import { ProxyError } from '../proxy-error';
 import type { Timings } from '../timings';
 import { freshUntil, lastEndedQuarter, quarterDueAt } from './calendar';
+import { newestQuarter } from './newest-quarter';
 import { NO_ROWS, rowsIn, type YearEntry } from './year-entry';
 import type { YearStore } from './year-store';
 
 export interface QuartersQuery {
   scope: RowScope;
   quarters: Quarter[];
-}
-
-/** A prefecture's newest quarter with survey prices, if it is `earliest` or later. */
-export async function newestQuarter(
-  store: YearStore,
-  prefecture: string,
-  earliest = FIRST_QUARTER['01'],
-): Promise<Quarter | null> {
-  for (let year = yearOf(lastEndedQuarter()); year >= yearOf(earliest); year--) {
-    const last = (await store.get({ prefecture, year })).lastQuarter['01'];
-    if (last !== undefined) return last >= earliest ? last : null;
-  }
-  return null;
 }
 
 /** Judged within the prefecture, so that proxies that divide the country need nothing of each other's. */

@@ -43,9 +43,10 @@ export function rowsIn(entry: YearEntry, scope: RowScope, quarter: Quarter): Row
 
 export const hasRows = (entry: YearEntry): boolean => Object.keys(entry.tables).length > 0;
 
+/** Makes every field a string. In place, as a copy of each row would double the memory. */
 function readRow(json: unknown): Required<MlitRow> {
-  const row = {} as Required<MlitRow>;
-  for (const field of MLIT_FIELDS) row[field] = String((json as MlitRow | null)?.[field] ?? '');
+  const row = Object(json) as Required<MlitRow>;
+  for (const field of MLIT_FIELDS) if (typeof row[field] !== 'string') row[field] = String(row[field] ?? '');
   return row;
 }
 

@@ -7,9 +7,9 @@ import { createDiskCache } from './disk-cache';
 import { downloadYear } from './download-year';
 import type { YearEntry } from './year-entry';
 
-const MEMORY_BYTES = 48 * 2 ** 20;
+const MEMORY_BYTES = 32 * 2 ** 20;
 /** Heap taken by a parsed entry, for each character of its JSON. */
-const BYTES_PER_CHARACTER = 3;
+const BYTES_PER_CHARACTER = 2;
 
 /** Prefecture-years from memory, else from disk, else from MLIT. */
 export function createYearStore(context: Context) {
@@ -25,6 +25,7 @@ export function createYearStore(context: Context) {
   /** Those under way, and those that failed last time: at most one for each prefecture-year. */
   const updates = new Map<string, { result: Promise<YearEntry>; failedAt?: number }>();
 
+  const cached = (id: PrefectureYear) => memory.fetch(prefectureYearKey(id));
   const isFresh = ({ year }: PrefectureYear, entry: YearEntry) =>
     Date.now() < freshUntil(year, entry.fetchedAt, timings);
 
@@ -57,9 +58,11 @@ export function createYearStore(context: Context) {
   }
 
   return {
+    cached,
+
     /** Gives a stale copy at once, and refreshes it behind. */
     async get(id: PrefectureYear): Promise<YearEntry> {
-      const entry = await memory.fetch(prefectureYearKey(id));
+      const entry = await cached(id);
       if (!entry) {
         counts.cache.misses++;
         return update(id, undefined);
@@ -75,7 +78,7 @@ export function createYearStore(context: Context) {
 
     /** Ends once the cache holds a fresh copy. */
     async renew(id: PrefectureYear): Promise<void> {
-      const entry = await memory.fetch(prefectureYearKey(id));
+      const entry = await cached(id);
       if (!entry || !isFresh(id, entry)) await update(id, entry);
     },
 

@@ -1,24 +1,11 @@
 import type { Context } from '../context';
 import type { PrefectureYear } from '../prefecture-year';
 import { ProxyError } from '../proxy-error';
+import { readBody } from './read-body';
 
 const KEY_HEADER = 'ocp-apim-subscription-key';
 /** With status 404, this message alone means "no data". */
 const NO_DATA_MESSAGE = '検索結果がありません。';
-
-interface MlitBody {
-  status?: unknown;
-  data?: unknown;
-  message?: unknown;
-}
-
-function parseBody(text: string): MlitBody | null {
-  try {
-    return JSON.parse(text) as MlitBody | null;
-  } catch {
-    return null;
-  }
-}
 
 /** `Retry-After`, which is seconds or a date, in epoch milliseconds. */
 function readRetryAfter(headers: Headers): number | undefined {
@@ -36,7 +23,7 @@ async function send({ upstream, timings }: Context, { prefecture, year }: Prefec
       redirect: 'manual',
       signal: AbortSignal.any([stop, timeout]),
     });
-    return { status: response.status, headers: response.headers, body: parseBody(await response.text()) };
+    return { status: response.status, headers: response.headers, body: await readBody(response.body ?? []) };
   } catch (error) {
     if (timeout.aborted) throw new ProxyError('upstream-timeout', 'MLIT did not answer in time.');
     // Only the code is passed on, as a message may quote the request's headers.
