@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import type { Feature } from 'geojson';
 import Papa from 'papaparse';
-import { toRomaji } from 'wanakana';
+import { romanise } from '../../scripts/geo/places/romanise';
 import { sampleDistricts, type SampleDistrict } from './city';
 import { WARDS } from './wards';
 
@@ -11,9 +11,6 @@ import { WARDS } from './wards';
 const HALF_PLATFORM = 0.001;
 
 const collection = (features: Feature[]) => JSON.stringify({ type: 'FeatureCollection', features });
-
-/** As the gazetteer writes it: capitals, with no long vowels. */
-const romanise = (kana: string) => toRomaji(kana).replace(/o[ou]/g, 'o').replace(/uu/g, 'u').toUpperCase();
 
 function smallArea({ ward, name, outline }: SampleDistrict, index: number): Feature[] {
   if (!outline) return [];

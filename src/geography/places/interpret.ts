@@ -52,6 +52,8 @@ function narrowed(index: PlaceIndex, before: number[] | null, text: string, need
 function withOneMoreRegion(index: PlaceIndex, from: Interpretation, isLoose: boolean): Interpretation[] {
   const found: Interpretation[] = [];
   const take = (region: string, name: string, needsSuffix: boolean, bonus: number) => {
+    // In `新宿 4` the number is a block of the town, not the start of 四谷 in the ward.
+    if (/^[\d ]+$/.test(name)) return;
     const regions = narrowed(index, from.regions, region, needsSuffix);
     if (regions.length > 0) found.push({ ...from, name, regions, bonus: from.bonus + bonus });
   };

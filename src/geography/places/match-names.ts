@@ -1,5 +1,5 @@
 import { NUMBER } from '../district-name';
-import type { SpotKind } from './index-formats';
+import { SPOT_KINDS, type SpotKind } from './index-formats';
 import { covers } from './interpret';
 import { keysOf, lettersPerCharacter } from './name-keys';
 import type { PlaceKind } from './place';
@@ -47,30 +47,46 @@ export function matchRegions({ index, keys, extents, kinds, offer }: Lookup): nu
   return [...namedInFull];
 }
 
-/** Offers the stations or towns whose names begin with the text, or begin it: `豊玉北6-12-1`. */
-export async function matchSpots({ index, name, keys, extents, offer }: Lookup, kind: SpotKind) {
+async function offerSpots(
+  { index, extents, kinds, offer }: Lookup,
+  [low, high]: [string, string],
+  scoreOf: (key: string, kind: SpotKind) => number,
+) {
   const isInScope = new Uint8Array(index.municipalities.length);
   for (const [first, last] of extents ?? [[0, Infinity]]) isInScope.fill(1, first, last + 1);
 
-  async function offerBetween(low: string, high: string, scoreOf: (key: string) => number) {
+  async function offerKind(kind: SpotKind) {
     (await index.namesBetween(kind, low, high)).forEach(({ page, span: [start, end] }) => {
       const { keys, municipalities, positions, weights } = page;
       for (let row = start; row < end; row++) {
         const municipality = municipalities[row]!;
-        if (isInScope[municipality])
-          offer(municipality, positions[row]!, scoreOf(keys[row]!) + weights[row]!);
+        if (!isInScope[municipality]) continue;
+        offer(municipality, positions[row]!, scoreOf(keys[row]!, kind) + weights[row]!);
       }
     });
   }
+  await Promise.all(SPOT_KINDS.filter((kind) => kinds.includes(kind)).map(offerKind));
+}
 
+/** Offers the stations and towns whose names begin with the text. */
+export const matchSpots = (lookup: Lookup): Promise<void>[] =>
+  lookup.keys.map((key) =>
+    offerSpots(lookup, [key, lastBeginningWith(key)], beginningScorer(key, lookup.extents !== null)),
+  );
+
+/** Offers the stations and towns that the text begins with: `豊玉北6-12-1`, `Roppongi Hills`. */
+export function matchLeadingSpots(lookup: Lookup): Promise<void>[] {
+  const { name } = lookup;
   const endings = [...name.matchAll(AFTER_TOWN)].slice(0, MAX_TOWN_ENDINGS);
-  const leadingKeys = new Set(endings.flatMap((ending) => keysOf(name.slice(0, ending.index))));
+  const keys = new Set(endings.flatMap((ending) => keysOf(name.slice(0, ending.index))));
   // Block numbers belong to a town, not to the station of the same name.
-  const leadingScore = MATCH.mentioned + (kind === 'town' && /\d/.test(name) ? WEIGHT.cityOrWard : 0);
-  await Promise.all([
-    ...keys.map((key) => offerBetween(key, lastBeginningWith(key), beginningScorer(key, extents !== null))),
-    ...[...leadingKeys].map((key) =>
-      offerBetween(key, key, () => leadingScore + (key.length * lettersPerCharacter(key)) / 3),
-    ),
-  ]);
+  const townScore = /[\d丁]/.test(name) ? MATCH.address : MATCH.mentioned;
+  return [...keys].map((key) => {
+    const lengthBonus = (key.length * lettersPerCharacter(key)) / 2;
+    return offerSpots(
+      lookup,
+      [key, key],
+      (_, kind) => (kind === 'town' ? townScore : MATCH.mentioned) + lengthBonus,
+    );
+  });
 }

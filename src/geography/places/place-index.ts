@@ -37,6 +37,9 @@ export async function openPlaceIndex(read: GeographyReader) {
     written: new WeakMap<SpotEntry[], string[]>(),
   };
 
+  /** `undefined` for a region that is one municipality. */
+  const wideRegion = (region: number) => wideRegions[region - municipalities.length];
+
   function pageNumbers(kind: SpotKind, low: string, high: string): number[] {
     const [start, end] = spanBetween(pageStarts[kind], low, high);
     return range(Math.max(0, start - 1), end);
@@ -45,11 +48,10 @@ export async function openPlaceIndex(read: GeographyReader) {
   return {
     municipalities,
     regionNames,
-    /** `undefined` for a region that is one municipality. */
-    wideRegion: (region: number) => wideRegions[region - municipalities.length],
+    wideRegion,
 
     extentOf(region: number): Extent {
-      const [, , , , first = region, last = region] = this.wideRegion(region) ?? [];
+      const [, , , , first = region, last = region] = wideRegion(region) ?? [];
       return [first, last];
     },
 

@@ -2,9 +2,9 @@ import { cachedLoader } from '../cached-loader';
 import type { GeographyReader } from '../types';
 import { cleanQuery } from './clean-query';
 import { describe } from './describe';
-import { PLACE_INDEX_PATH, SPOT_KINDS } from './index-formats';
+import { PLACE_INDEX_PATH } from './index-formats';
 import { interpret, type Interpretation } from './interpret';
-import { matchRegions, matchSpots, type Lookup } from './match-names';
+import { matchLeadingSpots, matchRegions, matchSpots, type Lookup } from './match-names';
 import { listWithin, matchWithin } from './match-within';
 import { keysOf } from './name-keys';
 import { MAX_QUERY_LENGTH, PLACE_KINDS, QueryTooLongError, type PlaceQuery, type PlaceSearch } from './place';
@@ -28,12 +28,12 @@ async function findCandidates(index: PlaceIndex, text: string, query: PlaceQuery
     return municipalities.sort((a, b) => penalties[a]! - penalties[b]!).slice(0, MAX_MUNICIPALITIES_OPENED);
   };
 
-  function look({ name, regions, stationsOnly, bonus }: Interpretation): Promise<void>[] {
+  function look({ name, regions, stationsOnly, bonus }: Interpretation, isLoose: boolean): Promise<void>[] {
     const lookup: Lookup = {
       index,
       name,
       keys: keysOf(name),
-      extents: regions && regions.map((region) => index.extentOf(region)),
+      extents: regions && regions.map(index.extentOf),
       kinds: kinds.filter((kind) => kind === 'station' || !stationsOnly),
       offer(region, position, score) {
         const penalty = penalties[region] ?? penalties[index.extentOf(region)[0]]!;
@@ -43,24 +43,24 @@ async function findCandidates(index: PlaceIndex, text: string, query: PlaceQuery
     return [
       ...toOpen(matchRegions(lookup)).map((municipality) => listWithin(lookup, municipality)),
       ...toOpen(regions ?? []).map((municipality) => matchWithin(lookup, municipality)),
-      ...SPOT_KINDS.filter((kind) => lookup.kinds.includes(kind)).map((kind) => matchSpots(lookup, kind)),
+      ...matchSpots(lookup),
+      ...(isLoose ? matchLeadingSpots(lookup) : []),
     ];
   }
-  const tryAll = async (interpretations: Interpretation[]) => {
-    await Promise.all(interpretations.flatMap(look));
+  async function attempt(text: string, isLoose: boolean): Promise<boolean> {
+    await Promise.all(interpret(index, text, isLoose).flatMap((each) => look(each, isLoose)));
     return shortlist.best.length > 0;
-  };
+  }
 
-  const plain = interpret(index, text, false);
   const converted = text.replace(UNCONVERTED_ENDING, '');
   const isFound =
-    (await tryAll(plain)) ||
-    (await tryAll(interpret(index, text, true))) ||
-    (converted !== text && (await tryAll(interpret(index, converted, false))));
+    (await attempt(text, false)) ||
+    (await attempt(text, true)) ||
+    (converted !== text && (await attempt(converted, false)));
   if (isFound || !kinds.includes('municipality')) return shortlist.best;
 
   // An address in a town that the index lacks still leads to its municipality.
-  const narrowest = plain[plain.length - 1]!.regions ?? [];
+  const narrowest = interpret(index, text, false).pop()!.regions ?? [];
   return toOpen(narrowest).map((region) => ({ region, position: null, score: MATCH.related }));
 }
 

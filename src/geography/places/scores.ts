@@ -27,7 +27,7 @@ export function beginningScorer(typed: string, hasRegion: boolean): (key: string
 
 /** A town weighs nothing. */
 export const WEIGHT = { prefecture: 24, cityWithWards: 22, cityOrWard: 14, townOrVillage: 7 };
-export const stationWeight = (lineCount: number): number => 3 + Math.min(lineCount, 7);
+export const stationWeight = (lineCount: number): number => 5 + Math.min(lineCount, 7);
 
 /** By municipality: 2 at 20 km, 5 at 300 km. */
 export const distancePenalties = (municipalities: Municipality[], near: LatLng | undefined): number[] =>
