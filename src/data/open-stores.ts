@@ -1,3 +1,4 @@
+import { promiseWait } from 'rxdb/plugins/core';
 import { BUILT_IN_COLOURING } from '@/domain/colouring';
 import { NO_FILTER } from '@/domain/filter';
 import { CacheDatabase } from './cache/cache-database';
@@ -36,7 +37,11 @@ export async function openUserData(storage: DeviceStorage): Promise<UserData> {
 
   // Platforms report a full disk in too many ways to tell it from other failures.
   const atTheCachesExpense: Attempt = (write) =>
-    write().catch(() => new CacheDatabase(storage).erase().then(write, write));
+    write().catch(async () => {
+      await new CacheDatabase(storage).erase().catch(() => {});
+      if (storage.releaseMs) await promiseWait(storage.releaseMs);
+      return write();
+    });
 
   function openList<T extends Identified>(name: CollectionName) {
     const documents = settings.ready

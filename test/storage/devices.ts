@@ -3,8 +3,8 @@ import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { IDBFactory, IDBKeyRange } from 'fake-indexeddb';
-import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 import { onTestFinished } from 'vitest';
+import { createIndexedDbStorage } from '@/data/storage/indexed-db-storage';
 import { createSqliteStorage } from '@/data/storage/sqlite-storage';
 import type { DeviceStorage } from '@/data/storage/types';
 import { createWasmSqlite } from './wasm-sqlite';
@@ -20,9 +20,9 @@ export function createPhone() {
 }
 
 /** A browser's storage, empty. */
-export function createBrowser(): DeviceStorage {
+export function createBrowser(indexedDB = new IDBFactory()): DeviceStorage {
   const items = new Map<string, string>();
-  const dexie = getRxStorageDexie({ indexedDB: new IDBFactory(), IDBKeyRange });
+  const dexie = createIndexedDbStorage({ indexedDB, IDBKeyRange });
   const profile = randomUUID();
   return {
     rxStorage: {
@@ -33,7 +33,6 @@ export function createBrowser(): DeviceStorage {
         dexie.createStorageInstance({
           ...params,
           databaseName: `${params.databaseName}-${profile}`,
-          options: {},
         }),
     },
     multiInstance: true,

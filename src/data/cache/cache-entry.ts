@@ -3,6 +3,7 @@ import { quarterInJapan, quarterKey, yearOf, type Quarter } from '@/domain/quart
 import { packBundle, unpackBundle, type RowBundle } from '@/domain/row-bundle';
 import { scopeKey } from '../scope-key';
 import type { QuarterRecords } from '../transaction-source';
+import { spliceRanges } from './splice-ranges';
 
 const HOUR_MS = 60 * 60 * 1000;
 const DAY_MS = 24 * HOUR_MS;
@@ -42,8 +43,21 @@ export function mergeQuarters(ours: CachedQuarters, theirs: CachedQuarters): Cac
 }
 
 export function packEntry(scope: RowScope, quarters: CachedQuarters): CacheEntry {
-  const times = Array.from(quarters, ([quarter, { fetchedAt }]) => [quarterKey(quarter), fetchedAt] as const);
-  return { id: scopeKey(scope), bundle: packBundle(scope, quarters), fetchedAt: Object.fromEntries(times) };
+  const inOrder = Array.from(quarters).sort(([a], [b]) => a - b);
+  const table = spliceRanges(
+    inOrder.flatMap(([, cached]) => (cached.status === 'rows' ? [cached.rows] : [])),
+  );
+  const inTable = new Map(quarters);
+  const fetchedAt: CacheEntry['fetchedAt'] = {};
+  let start = 0;
+  for (const [quarter, cached] of inOrder) {
+    fetchedAt[quarterKey(quarter)] = cached.fetchedAt;
+    if (cached.status !== 'rows') continue;
+    const end = start + cached.rows.end - cached.rows.start;
+    inTable.set(quarter, { ...cached, rows: { table, start, end } });
+    start = end;
+  }
+  return { id: scopeKey(scope), bundle: packBundle(scope, inTable), fetchedAt };
 }
 
 /** A missing or damaged entry holds no quarters. */

@@ -69,7 +69,7 @@ export function cacheSource(source: TransactionSource, store: EntryStore): Fetch
         return resultOf(wanted, cached, failures);
       }
 
-      // Old and new rows are recoded into one table once, here. The period is then a cut of it.
+      // Old and new rows become one table once, here. The period is then a cut of it.
       const known = mergeQuarters(unpackEntry(scope, store.pending(id)), cached);
       const entry = packEntry(scope, mergeQuarters(fetched, known));
       if (clearCount === clearCountAtStart) store.put(entry);

@@ -9,6 +9,8 @@ export interface DeviceStorage {
   multiInstance: boolean;
   /** Holds changes until they are stored, on a platform where closing the app cuts writes short. */
   journal?: SyncStorage;
+  /** How long the platform may take to count deleted data as free space, in milliseconds. */
+  releaseMs?: number;
   /** Asks a platform that may drop an app's data, when short of space, not to. */
   persist?: () => void;
 }
