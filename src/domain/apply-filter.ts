@@ -22,11 +22,13 @@ const typesOf = (text: string) => [readType(text)];
 /** The rows still in the running. Each condition visits only those that the ones before it left. */
 class Candidates {
   /** A row that lacks a field stays in as its complement (`~row`), so that later conditions can still fail it. */
-  readonly rows: number[] = [];
+  readonly rows: number[];
 
-  constructor(private readonly sales: Sales) {
-    const { rows } = this;
-    for (let row = 0, count = sales.rowCount; row < count; row++) rows[row] = row;
+  constructor(
+    private readonly sales: Sales,
+    among: Rows,
+  ) {
+    this.rows = among.slice();
   }
 
   /** Judges each distinct value of a field once. */
@@ -67,12 +69,12 @@ class Candidates {
 }
 
 /** The category is not looked at: `sales` holds only one. */
-export function applyFilter(sales: Sales, filter: Filter): Selection {
+export function applyFilter(sales: Sales, filter: Filter, among = sales.allRows()): Selection {
   const { period, roadWidthMin } = filter;
-  const candidates = new Candidates(sales);
+  const candidates = new Candidates(sales, among);
   candidates.keepValues('TradePrice', readPrice, (price) => price !== null);
   candidates.keepValues('Period', readPeriod, (quarter) => quarter !== null);
-  const unreadableCount = sales.rowCount - candidates.rows.length;
+  const unreadableCount = among.length - candidates.rows.length;
 
   if (period) {
     candidates.keepValues(

@@ -6,13 +6,15 @@ export type Ramp = (typeof RAMPS)[number];
 export const SCALE_TYPES = ['linear', 'quantile'] as const;
 export type ScaleType = (typeof SCALE_TYPES)[number];
 
+export const COLOURING_MODES = ['level', 'change'] as const;
+
 export const MIN_CLASSES = 3;
 export const MAX_CLASSES = 9;
 
 /** How districts are shaded. */
 export interface Colouring {
   /** `change` shades by like-for-like change across the period, on a diverging ramp. */
-  mode: 'level' | 'change';
+  mode: (typeof COLOURING_MODES)[number];
   metric: Metric;
   statistic: Statistic;
   classes: number;

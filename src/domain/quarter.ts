@@ -41,3 +41,10 @@ export const quartersOf = (period: Period): Quarter[] =>
 
 export const isStillFilling = (quarter: Quarter, newestPublished: Quarter): boolean =>
   quarter > newestPublished - FILLING_QUARTERS;
+
+/** Ascending quarters as unbroken runs. */
+export function periodsOf(quarters: readonly Quarter[]): Period[] {
+  const starts = quarters.filter((quarter, index) => quarters[index - 1] !== quarter - 1);
+  const ends = quarters.filter((quarter, index) => quarters[index + 1] !== quarter + 1);
+  return starts.map((from, index) => ({ from, to: ends[index]! }));
+}

@@ -27,6 +27,12 @@ export class Sales {
     return this.table.rowCount;
   }
 
+  allRows(): Rows {
+    const rows = new Array<number>(this.rowCount);
+    for (let row = 0, count = rows.length; row < count; row++) rows[row] = row;
+    return rows;
+  }
+
   /** For each row, its position in `values(field, …)`. */
   codes(field: MlitField): Uint16Array {
     const known = this.codesByField.get(field);

@@ -3,8 +3,13 @@ import type { Rows } from './sales';
 export const METRICS = ['priceYen', 'pricePerSqmYen', 'pricePerTsuboYen'] as const;
 export type Metric = (typeof METRICS)[number];
 
+export const UNIT_METRIC = { sqm: 'pricePerSqmYen', tsubo: 'pricePerTsuboYen' } as const;
+
 export const STATISTICS = ['avg', 'median', 'min', 'max'] as const;
 export type Statistic = (typeof STATISTICS)[number];
+
+/** A figure from fewer sales than this is set apart wherever it is shown. */
+export const FEW_SALES = 5;
 
 /** The values that `rows` record in a column, ascending. */
 export function sortedValues(column: Float64Array, rows: Rows): Float64Array {
