@@ -1,0 +1,46 @@
+import { defineMessages } from '../language';
+
+export const settingsMessages = defineMessages({
+  en: {
+    title: 'Settings',
+    language: 'Language',
+    deviceLanguage: 'Automatic',
+    areaUnit: 'Area unit',
+    defaultScheme: 'Default colouring',
+    builtInScheme: 'Built-in',
+    defaultSchemeHelp: 'Schemes that you save under Colouring appear here.',
+    dataAndPrivacy: 'Data and privacy',
+    cache: (megabytes: string) => `Cache: ${megabytes} MB`,
+    cacheHelp: 'Sales kept for offline use. What you saved stays.',
+    clearCache: 'Clear cache',
+    cacheCleared: 'Cache cleared',
+    cacheNotCleared: 'Could not clear the cache',
+    analytics: 'Share usage counts',
+    analyticsHelp: 'Sends only the names of actions, such as “search”: no place, price, text or identifier.',
+    sources: 'Data sources',
+    processed:
+      'This app has processed data from the Real Estate Information Library of Japan’s Ministry of Land, Infrastructure, Transport and Tourism (MLIT). It is not MLIT’s own work.',
+    sampleCredit:
+      'These sales and districts are invented, to show how the app works. They are not real records.',
+  },
+  ja: {
+    title: '設定',
+    language: '言語',
+    deviceLanguage: '自動',
+    areaUnit: '面積の単位',
+    defaultScheme: '既定の色分け',
+    builtInScheme: '標準',
+    defaultSchemeHelp: '「色分け」で保存した設定をここで選べます。',
+    dataAndPrivacy: 'データとプライバシー',
+    cache: (megabytes) => `キャッシュ ${megabytes}MB`,
+    cacheHelp: 'オフライン用の取引データです。保存した内容は残ります。',
+    clearCache: '消去する',
+    cacheCleared: 'キャッシュを消去しました',
+    cacheNotCleared: 'キャッシュを消去できませんでした',
+    analytics: '利用状況を送信',
+    analyticsHelp: '「検索」などの操作名だけを送信します。場所、価格、入力内容、識別子は含みません。',
+    sources: 'データの出典',
+    processed: '表示内容は本アプリが独自に加工したもので、国土交通省が作成したものではありません。',
+    sampleCredit: '取引と地区は、動作確認のために作成した架空のものです。実際の記録ではありません。',
+  },
+});

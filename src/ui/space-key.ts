@@ -1,0 +1,2 @@
+/** Phones turn a keyboard's space bar into a press by themselves. */
+export const spaceKeyProps = (_onPress: () => void): object => ({});
