@@ -1,0 +1,1 @@
+export { ColouringScreen as default } from '@/features/colouring/colouring-screen';

@@ -1,0 +1,1 @@
+export { DistrictsScreen as default } from '@/features/map/districts-screen';

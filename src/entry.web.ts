@@ -1,0 +1,5 @@
+import { enableOfflineUse } from '@/data/offline-support.web';
+import { inputsFromProxy, startApp } from './start-app';
+
+startApp(inputsFromProxy(''));
+enableOfflineUse();

@@ -1,0 +1,62 @@
+import { FEW_SALES } from '@/domain/statistics';
+import { useColouring } from '@/features/colouring/use-colouring-store';
+import { useCountText } from '@/features/sales/use-count-text';
+import { useFillingNote } from '@/features/sales/use-filling-note';
+import type { SalesLoad } from '@/features/sales/use-sales';
+import { useStatisticText } from '@/features/sales/use-statistic-text';
+import { useFormat } from '@/i18n/format';
+import { useMessages } from '@/i18n/language';
+import { areaMessages } from '@/i18n/messages/area';
+import { termMessages } from '@/i18n/messages/terms';
+import { Card } from '@/ui/card';
+import { Figure } from '@/ui/figure';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import type { Area } from './use-area';
+
+export function AreaCount({ count, load }: { count: number; load: SalesLoad }) {
+  const format = useFormat();
+  const fillingNote = useFillingNote(load.period);
+  return (
+    <Column>
+      <Text testID="area-count" variant="heading">
+        {useCountText(count, load)}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {[load.period && format.period(load.period), fillingNote].filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
+  );
+}
+
+/** The statistics of the metric that the map is coloured by. */
+export function AreaFigures({ area }: { area: Area }) {
+  const [t, terms] = [useMessages(areaMessages), useMessages(termMessages)];
+  const { metric } = useColouring();
+  const textOf = useStatisticText();
+  return (
+    <Card>
+      <Figure
+        large
+        label={terms.measure('avg', metric)}
+        value={textOf(area, metric, 'avg')}
+        testID="area-avg"
+      />
+      <Row wrap align="flex-start" style={{ justifyContent: 'space-between' }}>
+        {(['min', 'median', 'max'] as const).map((statistic) => (
+          <Figure
+            key={statistic}
+            label={terms.statistic[statistic]}
+            value={textOf(area, metric, statistic)}
+            testID={`area-${statistic}`}
+          />
+        ))}
+      </Row>
+      {area.rows.length < FEW_SALES && (
+        <Text variant="caption" tone="caution">
+          {t.fewSales}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Named } from '@/data/user-data-types';
+import { BUILT_IN_COLOURING, type Colouring } from '@/domain/colouring';
+import { defineStore } from '@/features/app-state/define-store';
+import { useServices } from '@/features/app-state/services';
+import { useLive, useSetting } from '@/features/app-state/use-user-data';
+import { formLink } from '@/features/links/form-link';
+import type { LinkPart } from '@/features/links/link-part';
+import { BUILT_IN_COLOURING_FORM, readColouringForm, toColouringForm } from './colouring-form';
+
+interface ColouringState {
+  /** `null` follows the default scheme. */
+  chosen: Colouring | null;
+  choose: (chosen: Colouring | null) => void;
+}
+
+export const useColouringStore = defineStore<ColouringState>(() => (set) => ({
+  chosen: null,
+  choose: (chosen) => set({ chosen }),
+}));
+
+/** `undefined` when none is set, or when it has been deleted. */
+export function useDefaultScheme(): Named<Colouring> | undefined {
+  const defaultId = useSetting('defaultSchemeId');
+  return useLive(useServices().userData.schemes)?.find(({ id }) => id === defaultId);
+}
+
+export function useColouring(): Colouring {
+  const defaultScheme = useDefaultScheme();
+  return useColouringStore((state) => state.chosen) ?? defaultScheme?.value ?? BUILT_IN_COLOURING;
+}
+
+export function useColouringLink(): LinkPart {
+  const { params, apply } = formLink({
+    form: toColouringForm(useColouring()),
+    defaults: BUILT_IN_COLOURING_FORM,
+    read: readColouringForm,
+    onRead: useColouringStore((state) => state.choose),
+  });
+  // A link that says nothing of the colouring leaves the person's own scheme in place.
+  return {
+    params,
+    apply: (linked) => (Object.keys(params).some((name) => linked[name]) ? apply(linked) : []),
+  };
+}

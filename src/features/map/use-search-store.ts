@@ -1,0 +1,54 @@
+import { defineStore } from '@/features/app-state/define-store';
+import type { District } from '@/geography/types';
+import { boundsOf, type Viewport } from '@/geography/viewport';
+import { isTooWide } from './searchable-view';
+
+/** Why a view was not searched. */
+export type Refusal = 'tooWide' | 'noLand' | 'noGeography';
+
+interface SearchState {
+  /** The searched municipalities, nearest the centre first. Their sales load while they are listed here. */
+  codes: readonly string[];
+  refusal: Refusal | null;
+  /** While the municipalities of a view are being worked out. */
+  isStarting: boolean;
+  /** The district whose list is open. */
+  selected: District | null;
+  searchView: (viewport: Viewport) => Promise<Refusal | null>;
+  searchCodes: (codes: readonly string[]) => void;
+  dismissRefusal: () => void;
+  select: (district: District | null) => void;
+}
+
+export const useSearchStore = defineStore<SearchState>(({ geography }) => (set, get) => {
+  let latestSearch = 0;
+
+  async function codesIn(viewport: Viewport): Promise<string[] | Refusal> {
+    if (await isTooWide(geography, viewport)) return 'tooWide';
+    const municipalities = await geography.municipalitiesIn(boundsOf(viewport));
+    return municipalities.length > 0 ? municipalities.map(({ code }) => code) : 'noLand';
+  }
+
+  return {
+    codes: [],
+    refusal: null,
+    isStarting: false,
+    selected: null,
+    async searchView(viewport) {
+      const search = ++latestSearch;
+      set({ isStarting: true, refusal: null });
+      const found = await codesIn(viewport).catch((): Refusal => 'noGeography');
+      const [codes, refusal] = typeof found === 'string' ? [get().codes, found] : [found, null];
+      if (search === latestSearch) set({ codes, refusal, isStarting: false });
+      return refusal;
+    },
+    searchCodes(codes) {
+      latestSearch++;
+      set({ codes, refusal: null, isStarting: false });
+    },
+    dismissRefusal: () => set({ refusal: null }),
+    select: (selected) => set({ selected }),
+  };
+});
+
+export const useSearchedCodes = (): readonly string[] => useSearchStore((state) => state.codes);

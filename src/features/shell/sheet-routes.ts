@@ -1,0 +1,2 @@
+/** Routes that leave the map in sight, with the share of the screen's height that they open to. */
+export const PARTIAL_SHEETS: Record<string, number> = { colouring: 0.62, districts: 0.5 };

@@ -1,0 +1,37 @@
+.scrim {
+  position: absolute;
+  inset: 0;
+}
+
+.panel {
+  position: absolute;
+  display: flex;
+  flex-direction: column;
+  max-height: 100%;
+  overflow: hidden;
+}
+
+.grabber {
+  position: absolute;
+  z-index: 1;
+  align-self: center;
+  width: 36px;
+  height: 4px;
+  padding: 6px 50px 22px;
+  background: currentColor content-box;
+  opacity: 0.4;
+  cursor: grab;
+  touch-action: none;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .panel {
+    animation: rise 180ms ease-out;
+  }
+}
+
+@keyframes rise {
+  from {
+    transform: translateY(32px);
+  }
+}
