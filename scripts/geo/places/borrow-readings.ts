@@ -1,4 +1,4 @@
-import { cross, group, range, sort } from 'd3-array';
+import { cross, group, min, range, sort } from 'd3-array';
 import type { LngLat } from '@/geography/file-formats';
 import { soundKey, writtenKey } from '@/geography/places/name-keys';
 import { metresBetween } from '../distance';
@@ -38,8 +38,8 @@ function readWord(name: string, start: number, end: number, point: LngLat, lexic
   if (LINKS[word]) return [{ romaji: LINKS[word], isSure: false, cost: 0 }];
 
   const key = writtenKey(word);
-  const options = (lexicon.get(key) ?? []).map(({ romaji, point: there, isPart }) => {
-    const metres = metresBetween(point, there);
+  const options = (lexicon.get(key) ?? []).map(({ romaji, points, isPart }) => {
+    const metres = min(points, (there) => metresBetween(point, there))!;
     // One kanji is read in many ways once it is joined to others.
     const isSure = metres <= NEARBY_METRES && (key.length > 1 || (word === name && !isPart));
     return { romaji, isSure, cost: (isSure ? 1 : 3) + (isPart ? 0.5 : 0) + metres / 1e7 };

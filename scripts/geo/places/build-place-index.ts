@@ -39,7 +39,7 @@ function lendReadings(spots: Spot[][], municipalities: Municipality[]): void {
   const stationPoints = (own: Spot[]) =>
     own.flatMap(({ kind, point }) => (kind === 'station' ? [point] : []));
   const lexicon = buildLexicon([
-    ...spots.flat().flatMap(({ name, romaji, point }) => (romaji ? { name, romaji, point } : [])),
+    ...spots.flat().flatMap(({ name, romaji, point }) => (romaji ? { name, romaji, points: [point] } : [])),
     ...municipalities.flatMap((each, at) => regionReadings(each, stationPoints(spots[at]!))),
   ]);
   for (const spot of spots.flat().filter(({ romaji }) => !romaji)) {

@@ -6,7 +6,7 @@ import { capitalised } from '../romaji';
 export interface Reading {
   name: string;
   romaji: string;
-  point: LngLat;
+  points: LngLat[];
   /** True for a part cut from a longer name, whose sound may have changed in the joining. */
   isPart?: boolean;
 }
@@ -44,7 +44,12 @@ export function buildLexicon(known: readonly Reading[]): Lexicon {
   const lexicon: Lexicon = new Map();
   const add = (reading: Reading) => {
     const key = writtenKey(reading.name);
-    if (!lexicon.get(key)?.push(reading)) lexicon.set(key, [reading]);
+    const readings = lexicon.get(key) ?? [];
+    const same = readings.find(
+      ({ romaji, isPart }) => romaji === reading.romaji && isPart === reading.isPart,
+    );
+    if (same) same.points.push(...reading.points);
+    else lexicon.set(key, [...readings, { ...reading, points: [...reading.points] }]);
   };
   known.forEach(add);
   for (const partsOf of [halves, withoutAffix]) {

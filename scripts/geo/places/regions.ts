@@ -48,9 +48,7 @@ export function regionReadings(municipality: Municipality, points: LngLat[]): Re
     ...partsOf(municipality).map(withoutSuffix),
     [prefecture.replace(/[都府県]$/, ''), prefectureRomaji],
   ];
-  return [centreOf(municipality), ...points].flatMap((point) =>
-    names.map(([name, romaji]) => ({ name, romaji, point })),
-  );
+  return names.map(([name, romaji]) => ({ name, romaji, points: [centreOf(municipality), ...points] }));
 }
 
 export function indexRegions(municipalities: Municipality[], townRows: Map<string, TownRow[]>) {

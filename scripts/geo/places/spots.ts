@@ -1,3 +1,4 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { group, least, min } from 'd3-array';
 import type { MultiPolygon } from 'geojson';
 import { foldName, isDistrictName, NUMBER } from '@/geography/district-name';
@@ -87,7 +88,9 @@ export async function gatherSpots(
   );
 
   const stationSpots = stations.map(({ name, point, lineCount }): Spot => {
-    const district = least(districts, ({ outline }) => metresTo(point, outline));
+    const district =
+      districts.find(({ outline }) => outline && booleanPointInPolygon(point, outline)) ??
+      least(districts, ({ outline }) => metresTo(point, outline));
     const isInTown = district && metresTo(point, district.outline) <= OFFSHORE.metres;
     return {
       kind: 'station',

@@ -4,8 +4,6 @@ const PUNCTUATION = /[^\p{L}\p{N}]+/gu;
 const LABEL = /^ *(日本国? |住所|所在地)/;
 /** English words around a name. A county goes whole, since its towns are found without it. */
 const ENGLISH = / (japan|prefecture|pref|metropolis|city|ward|town|village)\b|[a-z]+ (district|county)\b/g;
-/** Western addresses start with these: `6 Chome-12-1 Toyotamakita`. */
-const LEADING_NUMBERS = /^(\d+ |\d*chome )+(?!jo\b)(?=[a-z])/;
 
 /** Lower-case words of one width, with single spaces, and without the parts of an address that name no place. */
 export const cleanQuery = (text: string): string =>
@@ -19,5 +17,4 @@ export const cleanQuery = (text: string): string =>
     .replace(LABEL, '')
     .replace(ENGLISH, ' ')
     .replace(/ +/g, ' ')
-    .trim()
-    .replace(LEADING_NUMBERS, '');
+    .trim();

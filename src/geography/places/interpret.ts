@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import type { SpotKind } from './index-formats';
 import { isSpelledOut, soundKey, writtenKey } from './name-keys';
 import type { Extent, PlaceIndex } from './place-index';
 import { spanBetween } from './sorted-keys';
@@ -8,7 +9,8 @@ export interface Interpretation {
   name: string;
   /** The narrowest region named, with its namesakes. `null` is all Japan. */
   regions: number[] | null;
-  stationsOnly: boolean;
+  /** Set where the rest of the text shows what kind of place is meant. */
+  only?: SpotKind;
   /** Added to the score of what it finds. */
   bonus: number;
 }
@@ -22,13 +24,20 @@ const REGION_ENDING =
 /** `eki` follows a whole syllable, so Ichinoseki is no station. */
 const STATION_WORD = /^(.+)(?:駅|えき?$|エキ?$|(?<=[aiueon ])eki\b| ?station| sta?t?i?o?$| stn\b)(.*)$/;
 const RAILWAY_LINE = /^(.*(線|ライン| line )|jr) ?(?=.)/;
+/** Western addresses start with these: `6 Chome-12-1 Toyotamakita`. */
+const LEADING_NUMBERS = /^(\d+ |\d*chome )+(?=[a-z])/;
+
+const asWesternAddress = (text: string): Interpretation[] =>
+  LEADING_NUMBERS.test(text)
+    ? [{ name: text.replace(LEADING_NUMBERS, ''), regions: null, only: 'town', bonus: 0 }]
+    : [];
 
 function asStation(text: string): Interpretation[] {
   const [, name = text, after = ''] = STATION_WORD.exec(text) ?? [];
   const names = new Set([name.trim(), name.trim().replace(RAILWAY_LINE, '')]);
   names.delete(text);
   const bonus = after || name === text ? -15 : 10;
-  return [...names].map((each) => ({ name: each, regions: null, stationsOnly: true, bonus }));
+  return [...names].map((each) => ({ name: each, regions: null, only: 'station', bonus }));
 }
 
 export const covers = (outer: Extent, inner: Extent): boolean => outer[0] <= inner[0] && inner[1] <= outer[1];
@@ -76,10 +85,14 @@ function withOneMoreRegion(index: PlaceIndex, from: Interpretation, isLoose: boo
  */
 export function interpret(index: PlaceIndex, text: string, isLoose: boolean): Interpretation[] {
   const all = new Map<string, Interpretation>();
-  let latest = [{ name: text, regions: null, stationsOnly: false, bonus: 0 }, ...asStation(text)];
+  let latest: Interpretation[] = [
+    { name: text, regions: null, bonus: 0 },
+    ...asStation(text),
+    ...asWesternAddress(text),
+  ];
   for (let depth = 0; latest.length > 0; depth++) {
     latest = latest.flatMap((each) => {
-      const id = `${each.name}/${each.regions}/${each.stationsOnly}`;
+      const id = `${each.name}/${each.regions}/${each.only}`;
       if (all.has(id)) return [];
       all.set(id, each);
       return depth < MAX_REGIONS_IN_QUERY ? withOneMoreRegion(index, each, isLoose) : [];

@@ -28,13 +28,13 @@ async function findCandidates(index: PlaceIndex, text: string, query: PlaceQuery
     return municipalities.sort((a, b) => penalties[a]! - penalties[b]!).slice(0, MAX_MUNICIPALITIES_OPENED);
   };
 
-  function look({ name, regions, stationsOnly, bonus }: Interpretation, isLoose: boolean): Promise<void>[] {
+  function look({ name, regions, only, bonus }: Interpretation, isLoose: boolean): Promise<void>[] {
     const lookup: Lookup = {
       index,
       name,
       keys: keysOf(name),
       extents: regions && regions.map(index.extentOf),
-      kinds: kinds.filter((kind) => kind === 'station' || !stationsOnly),
+      kinds: kinds.filter((kind) => kind === (only ?? kind)),
       offer(region, position, score) {
         const penalty = penalties[region] ?? penalties[index.extentOf(region)[0]]!;
         shortlist.offer(region, position, score + bonus - penalty);
