@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { '@': join(import.meta.dirname, 'src') } },
   test: {
     include: ['{src,server,scripts,dev,test,bench}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/phone-builds/**'],
     setupFiles: ['test/seed-properties.ts'],
     testTimeout: 60_000,
     hookTimeout: 300_000,

@@ -1,5 +1,5 @@
 import { enableOfflineUse } from '@/data/offline-support.web';
 import { inputsFromProxy, startApp } from './start-app';
 
-startApp(inputsFromProxy(''));
+startApp(inputsFromProxy(location.origin));
 enableOfflineUse();

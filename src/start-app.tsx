@@ -8,12 +8,13 @@ import { AppRoot } from './app-root';
 
 const GSI_PALE_TILES = 'https://cyberjapandata.gsi.go.jp/xyz/pale/{z}/{x}/{y}.png';
 
-/** Sales and geography from a proxy. `''` is the page's own origin. */
+/** Sales and geography from a proxy, which serves the web app too. */
 export const inputsFromProxy = (proxyUrl: string): AppInputs => ({
   source: createHttpSource(proxyUrl),
   proxy: createProxyClient(proxyUrl),
   readGeography: createHttpGeographyReader(proxyUrl),
   tileUrl: GSI_PALE_TILES,
+  webUrl: proxyUrl,
 });
 
 export function startApp(inputs: AppInputs): void {

@@ -15,12 +15,15 @@ export interface AppInputs {
   readGeography: GeographyReader;
   /** With `{z}`, `{x}` and `{y}`. */
   tileUrl: string;
+  /** Where the web app is, for shared links. */
+  webUrl: string;
 }
 
-export async function openServices({ source, proxy, readGeography, tileUrl }: AppInputs) {
+export async function openServices({ source, proxy, readGeography, tileUrl, webUrl }: AppInputs) {
   return {
     proxy,
     tileUrl,
+    webUrl,
     geography: createGeography(readGeography),
     places: createPlaceSearch(readGeography),
     fetchCache: createFetchCache(deviceStorage, source),

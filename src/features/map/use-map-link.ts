@@ -4,6 +4,7 @@ import { useColouringLink } from '@/features/colouring/use-colouring-store';
 import { useFilterLink } from '@/features/filter/use-filter-store';
 import type { LinkPart } from '@/features/links/link-part';
 import { useLink } from '@/features/links/use-link';
+import type { Camera } from '@/geography/types';
 import { cameraLink, searchLink } from './map-link';
 import { useCameraStore } from './use-camera-store';
 import { revealsPosition, useLocationStore } from './use-location-store';
@@ -16,18 +17,30 @@ export function useSearchLink(): LinkPart {
   );
 }
 
-/** Keeps the view, the search, the filter and the colouring in the address, and the view for the next launch. */
-export function useMapLink(): void {
-  const { settings } = useServices().userData;
-  const { viewport, isChosen, moveTo } = useCameraStore((state) => state);
+/** The view, if someone has chosen it and it does not give the device's position away. */
+function useShareableCamera(): Camera | null {
   const position = useLocationStore((state) => state.position);
-  const camera = isChosen && !revealsPosition(viewport.camera, position) ? viewport.camera : null;
+  return useCameraStore(({ viewport: { camera }, isChosen }) =>
+    isChosen && !revealsPosition(camera, position) ? camera : null,
+  );
+}
 
-  const view = cameraLink(camera, (linked) => moveTo(linked, { animated: false }));
-  useLink(view, useSearchLink(), useFilterLink(), useColouringLink());
+/** The view, the search, the filter and the colouring. */
+export function useMapLinkParts(): LinkPart[] {
+  const moveTo = useCameraStore((state) => state.moveTo);
+  const view = cameraLink(useShareableCamera(), (linked) => moveTo(linked, { animated: false }));
+  return [view, useSearchLink(), useFilterLink(), useColouringLink()];
+}
 
+/** Keeps the map's state in the address, and its view for the next launch. */
+export function useMapLink(): void {
+  useLink(...useMapLinkParts());
+
+  const { settings } = useServices().userData;
+  const isChosen = useCameraStore((state) => state.isChosen);
+  const lastCamera = useShareableCamera();
   useEffect(() => {
     // Only a convenience, so a failed write is not worth a message.
-    if (isChosen) settings.update({ lastCamera: camera }).catch(() => {});
-  }, [settings, isChosen, camera]);
+    if (isChosen) settings.update({ lastCamera }).catch(() => {});
+  }, [settings, isChosen, lastCamera]);
 }
