@@ -4,6 +4,8 @@ const PUNCTUATION = /[^\p{L}\p{N}]+/gu;
 const LABEL = /^ *(日本国? |住所|所在地)/;
 /** English words around a name. A county goes whole, since its towns are found without it. */
 const ENGLISH = / (japan|prefecture|pref|metropolis|city|ward|town|village)\b|[a-z]+ (district|county)\b/g;
+/** Words that English signs translate. */
+const TRANSLATED: Record<string, string> = { airport: 'kuko', park: 'koen', university: 'daigaku' };
 
 /** Lower-case words of one width, with single spaces, and without the parts of an address that name no place. */
 export const cleanQuery = (text: string): string =>
@@ -16,5 +18,6 @@ export const cleanQuery = (text: string): string =>
     .replace(POSTCODE, '$1 ')
     .replace(LABEL, '')
     .replace(ENGLISH, ' ')
+    .replace(/ (airport|park|university)\b/g, (_, word: string) => ` ${TRANSLATED[word]}`)
     .replace(/ +/g, ' ')
     .trim();
