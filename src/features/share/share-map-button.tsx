@@ -1,0 +1,11 @@
+import { useMapLinkParts } from '@/features/map/use-map-link';
+import { useMessages } from '@/i18n/language';
+import { shareMessages } from '@/i18n/messages/share';
+import { ShareButton } from './share-button';
+
+/** Shares the map's view, search, filter and colouring, from any screen. */
+export function ShareMapButton({ kind }: { kind?: 'plain' | 'floating' }) {
+  const { shareMap } = useMessages(shareMessages);
+  const params = Object.assign({}, ...useMapLinkParts().map((part) => part.params));
+  return <ShareButton href={{ pathname: '/', params }} label={shareMap} kind={kind} />;
+}
