@@ -98,8 +98,9 @@ describe.each(DEVICES)('the cache on $device', ({ createDevice }) => {
     const cleared = cache.clear();
     const whileClearing = isCached(cache, ward(1));
     release();
+    await cleared;
     answer({ status: 'unpublished' });
-    await Promise.all([cleared, fetching]);
+    await fetching;
     expect(await whileClearing).toBe(false);
     expect(await cache.sizeInBytes()).toBe(0);
     for (const number of [1, 2, 3]) expect(await isCached(cache, ward(number))).toBe(false);

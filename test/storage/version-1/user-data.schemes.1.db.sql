@@ -5,5 +5,5 @@ CREATE TABLE documents (
     written_at REAL NOT NULL,
     json TEXT NOT NULL
   );
-INSERT INTO "documents" VALUES('7cea6cf0-5c60-4c0c-8405-f335a7448a74',0,1799370876181.02,'{"id":"7cea6cf0-5c60-4c0c-8405-f335a7448a74","name":"七段階","value":{"mode":"level","metric":"pricePerSqmYen","statistic":"avg","classes":7,"ramp":"ember","scaleType":"quantile","manualMin":null,"manualMax":null},"createdAt":1799370876175,"changedAt":1799370876175,"_deleted":false,"_attachments":{},"_meta":{"lwt":1799370876181.02},"_rev":"1-khktymujxy"}');
+INSERT INTO "documents" VALUES('a89fcb99-ad4c-40f7-882c-7bfea5531054',0,1799371552835.01,'{"id":"a89fcb99-ad4c-40f7-882c-7bfea5531054","name":"七段階","value":{"mode":"level","metric":"pricePerSqmYen","statistic":"avg","classes":7,"ramp":"ember","scaleType":"quantile","manualMin":null,"manualMax":null},"createdAt":1799371552833,"changedAt":1799371552833,"_deleted":false,"_attachments":{},"_meta":{"lwt":1799371552835.01},"_rev":"1-vhderlmyim"}');
 COMMIT;
