@@ -1,5 +1,6 @@
 import { group } from 'd3-array';
 import { feature } from 'topojson-client';
+import { createGeography } from '@/geography/create-geography';
 import {
   GEOGRAPHY_VERSION,
   INDEX_PATH,
@@ -11,10 +12,12 @@ import {
 import { boundsOf, innermostPoint } from '@/geography/shapes';
 import { isFormerWard } from '@/geography/ward-changes';
 import { drawPieces } from './draw-pieces';
-import { readSourceMunicipalities, type SourceMunicipality } from './municipalities';
+import { folderReader } from './folder-reader';
+import { readSourceMunicipalities } from './municipalities';
 import { municipalityFile } from './municipality-file';
+import { buildPlaceIndex } from './places/build-place-index';
 import { municipalityRomaji, prefectureRomaji } from './romaji';
-import { surveyMunicipality, type Survey } from './survey';
+import { surveySheets, type Sheet } from './sheets';
 import { writeGeodata } from './write-geodata';
 
 export interface GeographyBuild {
@@ -27,14 +30,12 @@ export interface GeographyBuild {
   onProgress?: (done: number, total: number) => void;
 }
 
-/** Writes the files of municipalities that lie side by side, and gives their entries for the index. */
-async function buildSheet({ sourceDir, outDir }: GeographyBuild, sheet: SourceMunicipality[]) {
-  const surveys = new Map<string, Survey>();
-  for (const each of sheet) surveys.set(each.code, await surveyMunicipality(sourceDir, each));
-  const drawings = await drawPieces(surveys);
+/** Writes a sheet's files, and gives its entries for the index. */
+async function writeSheet(outDir: string, { municipalities, surveys, margin }: Sheet) {
+  const drawings = await drawPieces(surveys, margin);
   const entries: MunicipalityEntry[] = [];
-  for (const { code, name, romaji } of sheet) {
-    const file = municipalityFile(surveys.get(code)!, drawings.get(code)!);
+  for (const [at, { code, name, romaji }] of municipalities.entries()) {
+    const file = municipalityFile(surveys[at]!, drawings[at]!);
     await writeGeodata(outDir, municipalityPath(code), file);
     const { coordinates } = feature(file.topology, file.topology.objects.outline).geometry;
     entries.push([
@@ -48,21 +49,28 @@ async function buildSheet({ sourceDir, outDir }: GeographyBuild, sheet: SourceMu
   return entries;
 }
 
-export async function buildGeography(build: GeographyBuild): Promise<void> {
-  const { sourceDir, outDir, prefectures, onProgress } = build;
+export async function buildGeography({
+  sourceDir,
+  outDir,
+  prefectures,
+  onProgress,
+}: GeographyBuild): Promise<void> {
   const municipalities = await readSourceMunicipalities(sourceDir, prefectures);
   const index: IndexFile = { version: GEOGRAPHY_VERSION, prefectures: {}, municipalities: [] };
   for (const { code, prefecture } of municipalities) {
     index.prefectures[prefectureCodeOf(code)] = [prefecture.name, prefectureRomaji(prefecture.romaji)];
   }
-  // Former wards lie on the same ground as today's, so they are drawn apart.
-  const sheets = group(municipalities, ({ code }) =>
-    isFormerWard(code) ? 'former' : prefectureCodeOf(code),
-  );
-  for (const sheet of sheets.values()) {
-    index.municipalities.push(...(await buildSheet(build, sheet)));
+  onProgress?.(0, municipalities.length);
+  for await (const sheet of surveySheets(sourceDir, municipalities)) {
+    index.municipalities.push(...(await writeSheet(outDir, sheet)));
     onProgress?.(index.municipalities.length, municipalities.length);
   }
   index.municipalities.sort(([a], [b]) => Number(a) - Number(b));
   await writeGeodata(outDir, INDEX_PATH, index);
+  await buildPlaceIndex({
+    sourceDir,
+    outDir,
+    municipalities,
+    geography: createGeography(folderReader(outDir)),
+  });
 }

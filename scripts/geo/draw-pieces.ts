@@ -5,8 +5,13 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import { GRID } from '@/geography/shapes';
 import type { Survey } from './survey';
 
-/** No border moves by more than this. */
-const SIMPLIFY_METRES = 8;
+/**
+ * The source was thinned one municipality at a time, which left slivers along their borders. A gap's area
+ * counts for less the thinner it is, so this closes those and keeps lakes open.
+ */
+const CLEAN = 'gap-fill-area=30000m2 sliver-control=1';
+/** How far a border may move, in metres: 4 round a city block, up to 24 between mountain villages. */
+const TOLERANCE = 'Math.min(24, Math.max(4, 2 * Math.round(Math.sqrt(this.area) / 150)))';
 const WATER = -1;
 
 /** Each shape's `id` is the position of its piece in the survey. A piece too small to draw has no shape. */
@@ -20,21 +25,27 @@ function toDrawing(code: string, text: string): Drawing {
   return quantize(drawing, { scale: [1 / GRID, 1 / GRID], translate: [lng!, lat!] }) as Drawing;
 }
 
-/** Cleans, merges and simplifies the municipalities together, so that neighbours keep one shared border. */
-export async function drawPieces(surveys: ReadonlyMap<string, Survey>): Promise<Map<string, Drawing>> {
-  const features = [...surveys].flatMap(([code, { pieces, water }]) => {
-    const labelled = (polygons: Polygon[], piece: number) =>
-      polygons.map((geometry) => ({ type: 'Feature', properties: { code, piece }, geometry }));
-    // Water takes part in the cleaning, or a canal would be filled as a gap.
-    return [...pieces.flatMap(({ polygons }, piece) => labelled(polygons, piece)), ...labelled(water, WATER)];
-  });
+function featuresOf({ code, pieces, water }: Survey) {
+  const labelled = (polygons: Polygon[], piece: number) =>
+    polygons.map((geometry) => ({ type: 'Feature', properties: { code, piece }, geometry }));
+  // Water takes part in the cleaning, or a canal would be filled as a gap.
+  return [...pieces.flatMap(({ polygons }, piece) => labelled(polygons, piece)), ...labelled(water, WATER)];
+}
+
+/**
+ * Cleans, merges and simplifies municipalities together, so that neighbours keep one shared border. The
+ * `margin` is the ground around them: with it, their outer border comes out as it does from the other side.
+ */
+export async function drawPieces(surveys: readonly Survey[], margin: readonly Survey[]): Promise<Drawing[]> {
+  const features = [...surveys, ...margin]
+    .sort((a, b) => Number(a.code) - Number(b.code))
+    .flatMap(featuresOf);
+  // Without `-proj init`, mapshaper works out the coordinate system afresh for every shape.
   const files = await mapshaper.applyCommands(
-    `-quiet -i areas.json -dissolve2 code,piece -filter "piece !== ${WATER}" remove-empty
-     -simplify dp interval=${SIMPLIFY_METRES} keep-shapes
+    `-quiet -i areas.json -proj init=wgs84 -dissolve2 code,piece ${CLEAN}
+     -simplify dp variable interval="${TOLERANCE}" keep-shapes -filter "piece !== ${WATER}" remove-empty
      -split code -o format=topojson singles no-quantization id-field=piece drop-table`,
     { 'areas.json': { type: 'FeatureCollection', features } },
   );
-  return new Map(
-    [...surveys.keys()].map((code) => [code, toDrawing(code, files[`${code}.json`]!.toString())]),
-  );
+  return surveys.map(({ code }) => toDrawing(code, files[`${code}.json`]!.toString()));
 }

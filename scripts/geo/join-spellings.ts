@@ -1,5 +1,5 @@
 import { group } from 'd3-array';
-import { foldName, withoutOaza } from '@/geography/district-name';
+import { foldName, looseName } from '@/geography/district-name';
 import { metresBetween } from './distance';
 import type { Town } from './towns';
 
@@ -15,7 +15,7 @@ const lieTogether = (a: Town, b: Town) =>
 export function joinSpellings(towns: readonly Town[], censusNames: readonly string[]): Town[] {
   const written = new Set(censusNames);
   const folded = new Set(censusNames.map(foldName));
-  return [...group(towns, (town) => withoutOaza(foldName(town.name))).values()].flatMap((alike) => {
+  return [...group(towns, (town) => looseName(town.name)).values()].flatMap((alike) => {
     if (alike.length === 1) return alike;
     const kept = alike.filter(({ name }) => written.has(name)).map((town) => ({ ...town }));
     const hasOwnArea = ({ name }: Town) =>

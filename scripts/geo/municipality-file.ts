@@ -41,6 +41,7 @@ export function municipalityFile(survey: Survey, drawing: Drawing): Municipality
       return {
         name: town.name,
         romaji: town.romaji ?? undefined,
+        hasChome: town.rows.every((row) => row.town.name.includes('丁目')) || undefined,
         point: point && onGrid(point),
         ...(own.length > 0 && {
           ...groundOf(own),

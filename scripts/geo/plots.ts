@@ -17,6 +17,9 @@ export interface Plot {
   bounds: Bounds;
 }
 
+export const boundsOfPolygons = (polygons: readonly Polygon[]): Bounds =>
+  boundsOf(polygons.flatMap(({ coordinates }) => coordinates[0]!));
+
 export function plotsOf(areas: readonly CensusArea[]): Plot[] {
   const names = townNames(areas.map(({ name }) => name));
   const named = areas.map((area, at) => ({ ...area, name: names[at]! }));
@@ -25,7 +28,7 @@ export function plotsOf(areas: readonly CensusArea[]): Plot[] {
   return Array.from(parts.values(), (each) => ({
     name: each[0]!.name,
     polygons: each.map(({ polygon }) => polygon),
-    bounds: boundsOf(each.flatMap(({ polygon }) => polygon.coordinates[0]!)),
+    bounds: boundsOfPolygons(each.map(({ polygon }) => polygon)),
   }));
 }
 

@@ -1,4 +1,4 @@
-const capitalised = (text: string) =>
+export const capitalised = (text: string): string =>
   text.toLowerCase().replace(/(^| )[a-z]/g, (start) => start.toUpperCase());
 
 /** `SAPPORO SHI CHUO KU` gives `Sapporo-shi Chuo-ku`. */

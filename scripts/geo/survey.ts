@@ -5,7 +5,7 @@ import { assignPlots, type Owner } from './assign-plots';
 import { joinSpellings } from './join-spellings';
 import type { SourceMunicipality } from './municipalities';
 import { plotsOf } from './plots';
-import { readCensusAreas } from './sources';
+import { readCensusAreas, type CensusArea } from './sources';
 import { readTowns, type Town } from './towns';
 
 /** The census areas of one name and one town. */
@@ -17,20 +17,29 @@ export interface Piece {
 
 /** A municipality's ground, shared out among its towns. */
 export interface Survey {
+  code: string;
   towns: Town[];
   pieces: Piece[];
   water: Polygon[];
 }
 
-export async function surveyMunicipality(
+export async function readAreas(
   sourceDir: string,
-  { code, censusCodes, townRows }: SourceMunicipality,
-): Promise<Survey> {
+  { code, censusCodes }: SourceMunicipality,
+): Promise<CensusArea[]> {
   const areasOf = async (censusCode: string) =>
     (await readCensusAreas(sourceDir, censusCode)).filter(
       ({ name }) => censusCode === code || currentMunicipalityCode(censusCode, name) === code,
     );
-  const areas = (await Promise.all(censusCodes.map(areasOf))).flat();
+  return (await Promise.all(censusCodes.map(areasOf))).flat();
+}
+
+export async function surveyMunicipality(
+  sourceDir: string,
+  municipality: SourceMunicipality,
+): Promise<Survey> {
+  const { code, townRows } = municipality;
+  const areas = await readAreas(sourceDir, municipality);
   const plots = plotsOf(areas.filter(({ isWater }) => !isWater));
   const towns = joinSpellings(
     readTowns(townRows),
@@ -39,6 +48,7 @@ export async function surveyMunicipality(
   const owners = assignPlots(plots, towns);
   const alike = group(plots, (plot) => `${plot.name}/${owners.get(plot)?.town.name ?? ''}`);
   return {
+    code,
     towns,
     pieces: Array.from(alike.values(), (each) => ({
       name: each[0]!.name,

@@ -1,12 +1,10 @@
-import { NUMBER, withoutChome, withoutOaza } from '@/geography/district-name';
+import { NUMBER, withoutChome, withoutNotes, withoutOaza } from '@/geography/district-name';
 
-/** A surveyor's note, not always closed: 若松（一）, 宇野気（大橋. */
-const NOTE = /[(（][^)）]*[)）]?/g;
 const CHO = new RegExp(`${NUMBER}丁$`);
 
 /** The town that each of a municipality's census or gazetteer names is in, position for position. */
 export function townNames(names: readonly string[]): string[] {
-  const bare = names.map((name) => name.replace(NOTE, '').trim());
+  const bare = names.map(withoutNotes);
   const all = new Set(bare);
   return bare.map((name) => {
     // Sakai writes 丁 for 丁目. Elsewhere it ends real names (上八丁), and those have no first 丁.

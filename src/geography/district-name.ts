@@ -16,6 +16,9 @@ export function withoutChome(name: string): string {
 /** Without 大字 and 字, which one source writes and another leaves out. */
 export const withoutOaza = (name: string): string => name.replace(OAZA, '');
 
+/** Without a reading or a surveyor's note in brackets, which are not always closed: 若松（一）, 宇野気（大橋. */
+export const withoutNotes = (name: string): string => name.replace(/[(（][^)）]*[)）]?/g, '').trim();
+
 /** False for the ways in which MLIT and the gazetteer say that an address has no district. */
 export const isDistrictName = (name: string): boolean => !/^\s*([(（]大字なし[)）])?\s*$/.test(name);
 
@@ -34,3 +37,6 @@ export function foldName(name: string): string {
     .replace(/([二三四五六七八九])?十([一二三四五六七八九])?/g, (_, tens = '一', ones = '〇') => tens + ones)
     .replace(/[〇一二三四五六七八九]/g, digitOf);
 }
+
+/** Alike for the spellings of one name, with or without 大字. */
+export const looseName = (name: string): string => withoutOaza(foldName(name));

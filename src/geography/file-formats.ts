@@ -36,6 +36,8 @@ export interface TownEntry {
   point?: LngLat;
   /** Its pieces hold its gazetteer points, but none bears its name. */
   isInferred?: true;
+  /** All of it is numbered in 丁目. MLIT always names such a town in full. */
+  hasChome?: true;
 }
 
 export interface MunicipalityFile {

@@ -1,9 +1,12 @@
-import { foldName, isDistrictName, withoutOaza } from './district-name';
+import { isDistrictName, looseName } from './district-name';
 import type { MunicipalityFile } from './file-formats';
-import { CLAIM_KINDS, createClaimFinder, type Claim } from './find-claim';
+import { createClaimFinder } from './find-claim';
+import { CLAIM_KINDS, type Claim } from './name-index';
 import { outlineOf } from './pieces';
 import { innermostPoint } from './shapes';
 import type { District, Municipality } from './types';
+
+const NO_DISTRICT: Claim = { kind: 'town', name: '' };
 
 /** Of two groups, the one with the longer name lies within the other. */
 const byPrecedence = (a: Claim, b: Claim) =>
@@ -18,9 +21,16 @@ export function createDistrictMatcher(
 ): (names: readonly string[]) => District[] {
   const findClaim = createClaimFinder(file);
 
-  function claimOf(name: string): Claim {
-    if (!isDistrictName(name)) return { kind: 'town', name: '' };
-    return findClaim(name) ?? { kind: 'town', name: withoutOaza(foldName(name)) || name };
+  /** The distinct places that the names stand for, each with its spellings among them. */
+  function placesOf(names: readonly string[]) {
+    const places = new Map<string, { claim: Claim; spellings: string[] }>();
+    for (const name of [...new Set(names)].sort()) {
+      const claim = isDistrictName(name) ? findClaim(name) : NO_DISTRICT;
+      const id = claim?.name ?? `unknown ${looseName(name)}`;
+      if (!places.has(id)) places.set(id, { claim: claim ?? { kind: 'town', name }, spellings: [] });
+      places.get(id)!.spellings.push(name);
+    }
+    return [...places.values()].sort((a, b) => byPrecedence(a.claim, b.claim));
   }
 
   function toDistrict(claim: Claim, name: string, pieces: number[]): District {
@@ -39,24 +49,16 @@ export function createDistrictMatcher(
     };
   }
 
-  return (names) => {
-    const places = new Map<string, { claim: Claim; spellings: string[] }>();
-    const placeNames = names.map((raw) => {
-      const name = raw.trim();
-      const claim = claimOf(name);
-      if (!places.has(claim.name)) places.set(claim.name, { claim, spellings: [] });
-      places.get(claim.name)!.spellings.push(name);
-      return claim.name;
-    });
-
+  return (rawNames) => {
+    const names = rawNames.map((name) => name.trim());
     const taken = new Set<number>();
     const districts = new Map<string, District>();
-    for (const { claim, spellings } of [...places.values()].sort((a, b) => byPrecedence(a.claim, b.claim))) {
+    for (const { claim, spellings } of placesOf(names)) {
       const pieces = claim.pieces?.filter((piece) => !taken.has(piece)) ?? [];
       for (const piece of pieces) taken.add(piece);
-      const name = spellings.includes(claim.name) ? claim.name : spellings.sort()[0]!;
-      districts.set(claim.name, toDistrict(claim, name, pieces));
+      const district = toDistrict(claim, spellings.length === 1 ? spellings[0]! : claim.name, pieces);
+      for (const spelling of spellings) districts.set(spelling, district);
     }
-    return placeNames.map((name) => districts.get(name)!);
+    return names.map((name) => districts.get(name)!);
   };
 }
