@@ -1,12 +1,17 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { INDEX_PATH } from '@/geography/file-formats';
+import { GEOGRAPHY_VERSION, INDEX_PATH, type IndexFile } from '@/geography/file-formats';
 import { GENERATED_GEO_DIR, PROJECT_ROOT } from './data-dir';
 
-/** The folder of the real geography, built first if it is missing. Exits if that fails, as it has said why. */
+function builtVersion(): number | undefined {
+  const file = join(GENERATED_GEO_DIR, INDEX_PATH);
+  return existsSync(file) ? (JSON.parse(readFileSync(file, 'utf8')) as IndexFile).version : undefined;
+}
+
+/** The real geography's folder, built first if missing or of another format. Exits if that fails, as it has said why. */
 export function ensureGeography(): string {
-  if (!existsSync(join(GENERATED_GEO_DIR, INDEX_PATH))) {
+  if (builtVersion() !== GEOGRAPHY_VERSION) {
     const { status } = spawnSync('npm run --silent geo', {
       cwd: PROJECT_ROOT,
       shell: true,

@@ -6,7 +6,7 @@ import { dataDir } from '../scripts/data-dir';
 import { buildGeography } from '../scripts/geo/build-geography';
 import { folderReader } from '../scripts/geo/folder-reader';
 
-/** Builds the real geography of some prefectures (`['13']`) in a temporary folder. Call `remove` when done. */
+/** Builds the real geography of prefectures or municipalities (`['13', '11203']`) in a temporary folder. */
 export async function buildRealGeography(prefectures: readonly string[]) {
   const dir = await mkdtemp(join(tmpdir(), 'geography-'));
   await buildGeography({ sourceDir: join(dataDir(), 'geo'), outDir: dir, prefectures });

@@ -24,7 +24,7 @@ export interface GeographyBuild {
   /** Holds the downloads. It is only read. */
   sourceDir: string;
   outDir: string;
-  /** Two-digit codes. By default, all that the sources hold. */
+  /** Two-digit codes, or longer ones for a part of a prefecture. By default, all that the sources hold. */
   prefectures?: readonly string[];
   /** Counts municipalities. */
   onProgress?: (done: number, total: number) => void;

@@ -20,15 +20,12 @@ interface Tie extends Kinship {
 /** The ties of one town that lie near its points or its own plots, or adjoin one that does. */
 function borneOut(ties: Tie[], ownPlots: readonly Plot[]): Tie[] {
   const adjoins = (tie: Tie, plot: Plot) => boundsMeet(tie.plot.bounds, plot.bounds);
-  const reached = new Set(
-    ties.filter((tie) =>
-      tie.isStrong
-        ? tie.metres <= STRONG_TIE_METRES ||
-          tie.metres === Infinity ||
-          ownPlots.some((plot) => adjoins(tie, plot))
-        : tie.metres <= BESIDE_METRES,
-    ),
-  );
+  const isAnchored = (tie: Tie) => {
+    if (!tie.isStrong) return tie.metres <= BESIDE_METRES;
+    if (tie.kind === 'section' || tie.town.points.length === 0) return true;
+    return tie.metres <= STRONG_TIE_METRES || ownPlots.some((plot) => adjoins(tie, plot));
+  };
+  const reached = new Set(ties.filter(isAnchored));
   for (const from of reached) {
     for (const tie of ties) if (tie.shared === from.shared && adjoins(tie, from.plot)) reached.add(tie);
   }
@@ -59,14 +56,13 @@ export function findKin({ plots, towns, ownPlots, within }: KinSearch): Map<Plot
       // A town that the census knows by its own name has no other: 大字平出赤羽 is not in 大字赤羽.
       if (!related || (own.length > 0 && (related.kind === 'ending' || related.kind === 'overlap')))
         return [];
-      const isStrong = related.kind === 'oaza' || (related.kind !== 'overlap' && related.shared.length > 1);
+      const isStrong = related.kind === 'beginning' ? related.shared.length > 1 : related.kind !== 'overlap';
       return alike.map((plot) => ({ ...related, plot, town, isStrong, metres: metresApart(plot, town) }));
     });
     return borneOut(kin, own);
   });
   const stands = ({ kind, plot, metres }: Tie) =>
-    kind === 'oaza' ||
-    kind === 'ending' ||
+    (kind !== 'beginning' && kind !== 'overlap') ||
     metres <= BESIDE_METRES ||
     within.get(plot)!.every((town) => ownPlots.has(town));
   return new Map(

@@ -4,12 +4,13 @@ export interface Kinship {
   /** The characters that the two names share. */
   shared: string;
   /**
-   * - `oaza`: the census name's 大字 is the town or ends it. 山目字前田 is in 山目, 小梨 is 千厩町小梨.
+   * - `section`: the census name is a 小字 of the town, as 山目字前田 is of 山目.
+   * - `oaza`: its 大字 is the town without the former municipality. 小梨 is 千厩町小梨.
    * - `ending`: it ends with the town. Kyoto's 葵下鴨西梅ノ木町 has a school district in front.
    * - `beginning`: it starts with the town, as 日根野西上 does with 日根野.
    * - `overlap`: each has something that the other lacks. 河守清水 is in 大江町河守.
    */
-  kind: 'oaza' | 'ending' | 'beginning' | 'overlap';
+  kind: 'section' | 'oaza' | 'ending' | 'beginning' | 'overlap';
 }
 
 /** Endings that too many names share to mean anything. */
@@ -23,6 +24,7 @@ export function kinship(areaName: string, townName: string): Kinship | undefined
 
   const stem = town.replace(/(?<=.)[町免]$/, '');
   const oaza = areaName.replace(/^大?字|大字/g, '').split(/小?字/)[0]!;
+  if (oaza === town) return { shared: town, kind: 'section' };
   if (oaza && (town.endsWith(oaza) || oaza === stem)) return { shared: oaza, kind: 'oaza' };
   if (area.startsWith(town)) return { shared: town, kind: 'beginning' };
   if (area.endsWith(town) && town.length > 1) return { shared: town, kind: 'ending' };

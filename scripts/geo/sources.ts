@@ -8,6 +8,8 @@ import { prefectureCodeOf, type LngLat } from '@/geography/file-formats';
 /** Paths inside the source folder. */
 export const SMALL_AREAS_DIR = 'small-areas';
 export const SMALL_AREAS_INDEX = join(SMALL_AREAS_DIR, 'index.json.gz');
+export const smallAreasPath = (code: string): string =>
+  join(SMALL_AREAS_DIR, prefectureCodeOf(code), `${code}.json.gz`);
 export const TOWNS_FILE = 'towns.csv.gz';
 export const STATIONS_FILE = 'stations.geojson.gz';
 
@@ -42,21 +44,23 @@ export interface CensusArea {
 }
 
 export async function readSourceText(sourceDir: string, path: string): Promise<string> {
-  return gunzipSync(await readFile(join(sourceDir, path))).toString();
+  const file = join(sourceDir, path);
+  const content = await readFile(file);
+  try {
+    return gunzipSync(content).toString();
+  } catch (cause) {
+    throw new Error(`${file} is damaged. Delete it, and "npm run geo" will download it again.`, { cause });
+  }
 }
-
-const isIn = (prefectures: readonly string[] | undefined, code: string) =>
-  prefectures?.includes(prefectureCodeOf(code)) ?? true;
 
 /** The codes, as of 2020, of the municipalities that the census covers. */
 export async function readCensusCodes(sourceDir: string, prefectures?: readonly string[]): Promise<string[]> {
   const { admins } = JSON.parse(await readSourceText(sourceDir, SMALL_AREAS_INDEX)) as { admins: string[] };
-  return admins.filter((code) => isIn(prefectures, code)).sort();
+  return admins.filter((code) => prefectures?.some((start) => code.startsWith(start)) ?? true).sort();
 }
 
 export async function readCensusAreas(sourceDir: string, code: string): Promise<CensusArea[]> {
-  const path = join(SMALL_AREAS_DIR, prefectureCodeOf(code), `${code}.json.gz`);
-  const { features } = JSON.parse(await readSourceText(sourceDir, path)) as FeatureCollection<
+  const { features } = JSON.parse(await readSourceText(sourceDir, smallAreasPath(code))) as FeatureCollection<
     Polygon | null,
     { KEY_CODE: string | null; S_NAME: string | null; HCODE: string }
   >;
@@ -69,9 +73,11 @@ export async function readCensusAreas(sourceDir: string, code: string): Promise<
 
 export async function readTownRows(sourceDir: string, prefectures?: readonly string[]): Promise<TownRow[]> {
   // A line starts with its prefecture's code, so the unwanted ones need no parsing.
+  const wanted = prefectures?.map(prefectureCodeOf);
+  const isWanted = (line: string) => wanted?.includes(/\d\d/.exec(line)?.[0] ?? '') ?? true;
   const lines = (await readSourceText(sourceDir, TOWNS_FILE))
     .split(/\r?\n/)
-    .filter((line, at) => at > 0 && isIn(prefectures, line.slice(0, 3).replace('"', '')));
+    .filter((line, at) => at > 0 && isWanted(line));
   const { data } = Papa.parse<string[]>(lines.join('\n'), {
     delimiter: ',',
     newline: '\n',

@@ -1,6 +1,7 @@
 import type { GeometryCollection, MultiPolygon, Topology } from 'topojson-specification';
 import type { Bounds, GeographyReader } from './types';
 
+/** Raise it when the files change, so that built folders are built again. */
 export const GEOGRAPHY_VERSION = 1;
 
 export const INDEX_PATH = 'index.geodata';
