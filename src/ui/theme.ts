@@ -22,6 +22,8 @@ const light = {
   mapLand: '#F7F7F4',
   mapDistrictLine: '#FFFFFF',
   mapBorder: '#565B66',
+  /** A chart's lines. They differ with any colour blindness, and each has a marker of its own too. */
+  series: ['#2447B2', '#D55E00', '#009E73', '#191B1F'],
 };
 
 export type Theme = typeof light;
@@ -47,6 +49,7 @@ const dark: Theme = {
   mapLand: '#1D1F23',
   mapDistrictLine: '#151618',
   mapBorder: '#D5D8DE',
+  series: ['#9DB5FF', '#F0913A', '#1FB58C', '#F3F3F1'],
 };
 
 export const themes = { light, dark };

@@ -8,18 +8,17 @@ import { useFormat } from '@/i18n/format';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/area';
 import { termMessages } from '@/i18n/messages/terms';
-import { Card } from '@/ui/card';
 import { Figure } from '@/ui/figure';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { Area } from './use-area';
 
-export function AreaCount({ count, load }: { count: number; load: SalesLoad }) {
+export function AreaCount({ count, load, testID }: { count: number; load: SalesLoad; testID: string }) {
   const format = useFormat();
   const fillingNote = useFillingNote(load.period);
   return (
     <Column>
-      <Text testID="area-count" variant="heading">
+      <Text testID={testID} variant="heading">
         {useCountText(count, load)}
       </Text>
       <Text variant="caption" tone="secondary">
@@ -35,7 +34,7 @@ export function AreaFigures({ area }: { area: Area }) {
   const { metric } = useColouring();
   const textOf = useStatisticText();
   return (
-    <Card>
+    <>
       <Figure
         large
         label={terms.measure('avg', metric)}
@@ -57,6 +56,6 @@ export function AreaFigures({ area }: { area: Area }) {
           {t.fewSales}
         </Text>
       )}
-    </Card>
+    </>
   );
 }

@@ -2,41 +2,57 @@ import { useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
-import { columnOf } from '@/domain/sales-columns';
+import { object } from 'yup';
+import { ORDERS } from '@/domain/trends/ordering';
 import { useEventOnOpen } from '@/features/app-state/use-analytics';
 import { useColouringLink } from '@/features/colouring/use-colouring-store';
 import { SaleRow } from '@/features/detail/transaction-row';
+import { ExportButton } from '@/features/export/export-button';
 import { useFilterLink } from '@/features/filter/use-filter-store';
+import { choiceField } from '@/features/forms/form-rules';
 import { LinkNotice } from '@/features/links/link-notice';
 import { useLink } from '@/features/links/use-link';
 import { LoadNotice } from '@/features/sales/load-notice';
+import { WidenPeriodButton } from '@/features/sales/widen-period-button';
+import { ShareButton } from '@/features/share/share-button';
 import { returnToMap } from '@/features/shell/navigation';
 import { pageProps, Screen } from '@/features/shell/screen';
-import { useFormat } from '@/i18n/format';
-import { useMessages } from '@/i18n/language';
+import { useLanguage, useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/area';
 import { commonMessages } from '@/i18n/messages/common';
 import { Button } from '@/ui/button';
 import { CardSlice } from '@/ui/card';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
+import { AreaActions } from './area-actions';
 import { UNNAMED_DISTRICT } from './area-href';
 import { AreaSummary } from './area-summary';
-import { useArea, type Area } from './use-area';
+import { AREA_VIEWS, AreaViews } from './area-views';
+import { placeName } from './place-name';
+import { ROW_SORTS, RowSorting, useSortedRows } from './row-sorting';
+import { useAreas } from './use-area';
+import { useLinkedChoices } from './use-linked-choices';
 import { useShowOnMap } from './use-show-on-map';
 
-function newestFirst({ sales, rows }: Area): number[] {
-  const quarters = columnOf(sales, 'quarter');
-  return [...rows].sort((a, b) => quarters[b]! - quarters[a]! || a - b);
-}
+/** Below this many sales, a district's list offers a longer period. */
+const THIN_SALES = 20;
+
+const CHOICES = object({
+  view: choiceField(AREA_VIEWS).default('summary'),
+  sort: choiceField(ROW_SORTS).default('date'),
+  order: choiceField(ORDERS).default('descending'),
+});
 
 export function AreaScreen() {
-  const [t, common, format] = [useMessages(areaMessages), useMessages(commonMessages), useFormat()];
+  const [t, common, language] = [useMessages(areaMessages), useMessages(commonMessages), useLanguage()];
   const params = useLocalSearchParams<{ code: string; district?: string }>();
   const name = params.district === UNNAMED_DISTRICT ? '' : params.district;
-  useLink(useFilterLink(), useColouringLink());
-  const { load, municipality, area } = useArea(params.code, name);
-  const rows = useMemo(() => (area ? newestFirst(area) : []), [area]);
+  const [{ view, sort, order }, choose, choicesLink] = useLinkedChoices(CHOICES);
+  useLink(useFilterLink(), useColouringLink(), choicesLink);
+  const addresses = useMemo(() => [{ code: params.code, name }], [params.code, name]);
+  const { load, municipalities, areas } = useAreas(addresses);
+  const [[municipality], [area]] = [municipalities, areas];
+  const rows = useSortedRows(area, sort, order);
   useShowOnMap(area?.municipality, area?.district ?? null);
   useEventOnOpen('area');
 
@@ -51,17 +67,34 @@ export function AreaScreen() {
   }
 
   const place = name === undefined ? municipality : (area?.district ?? { name, romaji: null });
+  const title = place ? placeName(place, language) : common.loading;
+  const fileName = (municipality?.name ?? '') + (name ?? '');
   return (
-    <Screen title={place ? format.place(place) || common.unnamedDistrict : common.loading}>
+    <Screen
+      title={title}
+      actions={<ShareButton title={title} />}
+      footer={area && <AreaActions area={area} />}
+    >
       <FlatList
         {...pageProps}
         data={rows}
         keyExtractor={String}
         ListHeaderComponent={
-          <Column gap={12} style={{ paddingBottom: 6 }}>
+          <Column gap={12} style={{ paddingBottom: 8 }}>
             <LinkNotice />
             <LoadNotice load={load} />
             {area ? <AreaSummary area={area} load={load} /> : load.failedCodes.length === 0 && <Loading />}
+            {area && rows.length > 0 && (
+              <AreaViews area={area} load={load} view={view} onChange={(next) => choose({ view: next })} />
+            )}
+            {area && (!area.district || rows.length < THIN_SALES || view === 'trend') && (
+              <WidenPeriodButton load={load} />
+            )}
+            {area && rows.length > 0 && (
+              <RowSorting sort={sort} order={order} onChange={choose}>
+                <ExportButton selections={[{ sales: area.sales, rows }]} name={fileName} load={load} />
+              </RowSorting>
+            )}
           </Column>
         }
         renderItem={({ item, index }) => (

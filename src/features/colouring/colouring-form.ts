@@ -48,3 +48,5 @@ export const toColouringForm = (colouring: Colouring): ColouringForm => ({
 });
 
 export const BUILT_IN_COLOURING_FORM = toColouringForm(BUILT_IN_COLOURING);
+
+export const NO_MANUAL_RANGE = { manualMin: '', manualMax: '' };

@@ -12,11 +12,11 @@ const CHARACTERS_ACROSS = 38;
 const LABEL_WIDTH = 96;
 
 interface LegendProps {
-  shading: Pick<Shading, 'title' | 'colours' | 'labels'>;
+  shading: Pick<Shading, 'title' | 'colours' | 'labels' | 'note'>;
   action?: ReactNode;
 }
 
-export function Legend({ shading: { title, colours, labels }, action }: LegendProps) {
+export function Legend({ shading: { title, colours, labels, note }, action }: LegendProps) {
   const styles = useStyles();
   const format = useFormat();
   const ticks =
@@ -64,6 +64,11 @@ export function Legend({ shading: { title, colours, labels }, action }: LegendPr
         </View>
         {ticks.length > 0 && tickRow(ticks.filter((_, index) => !isStaggered || index % 2 === 0))}
       </Column>
+      {!!note && (
+        <Text testID="legend-note" variant="caption" tone="secondary">
+          {note}
+        </Text>
+      )}
     </Column>
   );
 }

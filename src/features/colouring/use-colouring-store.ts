@@ -1,5 +1,6 @@
 import type { Named } from '@/data/user-data-types';
 import { BUILT_IN_COLOURING, type Colouring } from '@/domain/colouring';
+import { UNIT_METRIC, type Metric } from '@/domain/statistics';
 import { defineStore } from '@/features/app-state/define-store';
 import { useServices } from '@/features/app-state/services';
 import { useLive, useSetting } from '@/features/app-state/use-user-data';
@@ -27,6 +28,12 @@ export function useDefaultScheme(): Named<Colouring> | undefined {
 export function useColouring(): Colouring {
   const defaultScheme = useDefaultScheme();
   return useColouringStore((state) => state.chosen) ?? defaultScheme?.value ?? BUILT_IN_COLOURING;
+}
+
+/** The colouring's metric if it is a unit price, and otherwise the price per the chosen area unit. */
+export function useUnitMetric(): Metric {
+  const [{ metric }, areaUnit] = [useColouring(), useSetting('areaUnit')];
+  return metric === 'priceYen' ? UNIT_METRIC[areaUnit] : metric;
 }
 
 export function useColouringLink(): LinkPart {

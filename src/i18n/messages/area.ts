@@ -2,7 +2,20 @@ import { defineMessages } from '../language';
 
 export const areaMessages = defineMessages({
   en: {
-    newestFirst: 'Newest first',
+    view: 'View',
+    views: { summary: 'Summary', trend: 'Trend', spread: 'Spread' },
+    allTypes: 'All types',
+    transactions: 'Transactions',
+    sortBy: 'Sort by',
+    sorts: { date: 'Date', price: 'Price', unitPrice: 'Unit price', area: 'Area', age: 'Age' },
+    orders: {
+      date: { descending: 'Newest first', ascending: 'Oldest first' },
+      price: { descending: 'Dearest first', ascending: 'Cheapest first' },
+      unitPrice: { descending: 'Dearest first', ascending: 'Cheapest first' },
+      area: { descending: 'Largest first', ascending: 'Smallest first' },
+      age: { descending: 'Oldest first', ascending: 'Youngest first' },
+    },
+    reverse: (order: string) => `${order}: reverse the order`,
     median: (value: string) => `median ${value}`,
     fewSales: 'So few sales are only a rough guide.',
     notLocated: 'This district is not located on the map',
@@ -12,7 +25,20 @@ export const areaMessages = defineMessages({
     checkLink: 'Check the link, or find the place on the map.',
   },
   ja: {
-    newestFirst: '新しい順',
+    view: '表示',
+    views: { summary: '概要', trend: '推移', spread: '分布' },
+    allTypes: 'すべての種類',
+    transactions: '取引一覧',
+    sortBy: '並べ替え',
+    sorts: { date: '時期', price: '価格', unitPrice: '単価', area: '面積', age: '築年数' },
+    orders: {
+      date: { descending: '新しい順', ascending: '古い順' },
+      price: { descending: '高い順', ascending: '安い順' },
+      unitPrice: { descending: '高い順', ascending: '安い順' },
+      area: { descending: '広い順', ascending: '狭い順' },
+      age: { descending: '築古順', ascending: '築浅順' },
+    },
+    reverse: (order) => `${order}：逆順にする`,
     median: (value) => `中央値 ${value}`,
     fewSales: '件数が少ないため、目安としてご覧ください。',
     notLocated: 'この地区は地図上の位置が不明です',

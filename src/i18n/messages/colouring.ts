@@ -3,6 +3,10 @@ import { defineMessages } from '../language';
 export const colouringMessages = defineMessages({
   en: {
     title: 'Colouring',
+    mode: 'Colour by',
+    modes: { level: 'Price level', change: 'Price change' },
+    changeHelp:
+      'Sets each sale in the later half of the period against one of the same district, type, size and building decade in the earlier half. Blue is a fall and red a rise.',
     metric: 'Metric',
     statistic: 'Statistic',
     classes: 'Classes',
@@ -32,6 +36,10 @@ export const colouringMessages = defineMessages({
   },
   ja: {
     title: '色分け',
+    mode: '色分けの対象',
+    modes: { level: '価格水準', change: '値動き' },
+    changeHelp:
+      '期間の前半と後半で、地区・種類・広さ・建築年代が同じ取引どうしの単価を比べます。青は下落、赤は上昇です。',
     metric: '指標',
     statistic: '統計量',
     classes: '階級数',

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { conditionCount } from '@/domain/filter';
+import { useFilter } from '@/features/filter/use-filter-store';
+import { useMessages } from '@/i18n/language';
+import { mapMessages } from '@/i18n/messages/map';
+import { Button } from '@/ui/button';
+
+export function FilterButton() {
+  const conditions = conditionCount(useFilter());
+  return (
+    <Button
+      kind={conditions > 0 ? 'tinted' : 'quiet'}
+      icon={SlidersHorizontal}
+      label={useMessages(mapMessages).filter(conditions)}
+      onPress={() => router.push('/filter')}
+    />
+  );
+}

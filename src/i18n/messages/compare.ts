@@ -1,0 +1,43 @@
+import { defineMessages } from '../language';
+
+export const compareMessages = defineMessages({
+  en: {
+    title: 'Compare',
+    open: (count: number) => (count > 0 ? `Compare (${count})` : 'Compare'),
+    hint: 'Tap + to compare districts',
+    add: 'Add a district',
+    addNamed: (name: string) => `Compare ${name}`,
+    remove: (name: string) => `Remove ${name}`,
+    full: (limit: number) => `You can compare ${limit} districts. Remove one to add another.`,
+    empty: (limit: number) => `Compare up to ${limit} districts`,
+    emptyHelp: 'Find them by name, or add them from the ranking or from a district’s list.',
+    noSales: 'No sales here match the filter',
+    figures: 'Side by side',
+    lately: (measure: string) => `${measure}, last four quarters`,
+    size: 'Median area',
+    age: 'Median building age',
+    years: (count: number) => `${count} ${count === 1 ? 'year' : 'years'}`,
+    blanks: (least: number) =>
+      `A figure is left blank under ${least} sales, and a change where too few are alike.`,
+    about: (names: string, note: string) => `${names}: ${note}`,
+  },
+  ja: {
+    title: '地区の比較',
+    open: (count) => (count > 0 ? `比較する（${count}）` : '比較する'),
+    hint: '＋で比較する地区を選べます',
+    add: '地区を追加',
+    addNamed: (name) => `${name}を比較する`,
+    remove: (name) => `${name}を比較から外す`,
+    full: (limit) => `比較できるのは${limit}地区までです。どれかを外してから追加してください。`,
+    empty: (limit) => `${limit}地区まで比較できます`,
+    emptyHelp: '地名で探すか、ランキングや地区の取引一覧から追加してください。',
+    noSales: '条件に合う取引がありません',
+    figures: '数値の比較',
+    lately: (measure) => `直近4四半期の${measure}`,
+    size: '面積（中央値）',
+    age: '築年数（中央値）',
+    years: (count) => `${count}年`,
+    blanks: (least) => `取引が${least}件未満の項目と、条件の近い取引が少ない変動率は表示しません。`,
+    about: (names, note) => `${names}：${note}`,
+  },
+});

@@ -1,0 +1,48 @@
+import { defineMessages } from '../language';
+
+export const rankingMessages = defineMessages({
+  en: {
+    title: 'Ranking',
+    municipality: 'Municipality',
+    everywhere: 'All',
+    others: (count: number) => `${count} more`,
+    fewer: 'Fewer',
+    fileName: (first: string, others: number) => (others > 0 ? `${first} and ${others} more` : first),
+    shortName: ({ name, romaji }: { name: string; romaji: string | null }) => romaji ?? name,
+    changeHelp: (halves: string) => `${halves}. From under 20 similar sales, it is only a rough guide.`,
+    rankBy: 'Rank by',
+    by: { price: 'Price', count: 'Sales', change: 'Change' },
+    orders: {
+      price: { descending: 'Dearest first', ascending: 'Cheapest first' },
+      count: { descending: 'Most first', ascending: 'Fewest first' },
+      change: { descending: 'Rises first', ascending: 'Falls first' },
+    },
+    chooseMeasure: (measure: string) => `${measure}: choose another`,
+    fewSales: (least: number) => `Under ${least} sales: only a rough guide`,
+    fewPairs: 'Too few similar sales to tell',
+    notSearched: 'Nothing has been searched yet',
+    notSearchedHelp: 'Search an area on the map to rank its districts.',
+  },
+  ja: {
+    title: 'ランキング',
+    municipality: '市区町村',
+    everywhere: 'すべて',
+    others: (count) => `ほか${count}件`,
+    fewer: '折りたたむ',
+    fileName: (first, others) => (others > 0 ? `${first}ほか${others}市区町村` : first),
+    shortName: ({ name }) => name,
+    changeHelp: (halves) => `${halves}。条件の近い取引が20件未満の場合は目安としてご覧ください。`,
+    rankBy: '順位の基準',
+    by: { price: '価格', count: '件数', change: '変動率' },
+    orders: {
+      price: { descending: '高い順', ascending: '安い順' },
+      count: { descending: '多い順', ascending: '少ない順' },
+      change: { descending: '値上がり順', ascending: '値下がり順' },
+    },
+    chooseMeasure: (measure) => `${measure}：指標を変更`,
+    fewSales: (least) => `${least}件未満の地区（参考値）`,
+    fewPairs: '条件の近い取引が少ない地区',
+    notSearched: 'まだ検索していません',
+    notSearchedHelp: '地図でエリアを検索すると、地区のランキングを表示します。',
+  },
+});
