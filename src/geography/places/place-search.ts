@@ -1,3 +1,4 @@
+import { characterCount } from '@/domain/typed-text';
 import { cachedLoader } from '../cached-loader';
 import type { GeographyReader } from '../types';
 import { cleanQuery } from './clean-query';
@@ -69,7 +70,7 @@ export function createPlaceSearch(read: GeographyReader): PlaceSearch {
   return {
     async search(text, query = {}) {
       // Two UTF-16 units may be one character.
-      if (Array.from(text.slice(0, 2 * MAX_QUERY_LENGTH + 1)).length > MAX_QUERY_LENGTH) {
+      if (characterCount(text.slice(0, 2 * MAX_QUERY_LENGTH + 1)) > MAX_QUERY_LENGTH) {
         throw new QueryTooLongError(`A search takes at most ${MAX_QUERY_LENGTH} characters.`);
       }
       // Even for blank text, so that the index is there by the first keystroke.
