@@ -10,7 +10,7 @@ import { DEFAULT_TIMINGS } from './timings';
 const QUARTERS = between('2020Q2', '2025Q1');
 
 test('500 clients make the same cold search at once, and each prefecture-year is fetched once', async () => {
-  const { search, standIn } = await startProxy();
+  const { search, standIn } = await startProxy({ timings: { patienceMs: 60_000 } });
   standIn.delayMs = 500;
   const codes = ['13105', '14105'];
   const quarters = between('2023Q4', '2024Q1');

@@ -5,7 +5,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { callsTo, refusalOf } from '../test/proxy/client';
+import { callsTo, eventually, refusalOf } from '../test/proxy/client';
 import { between, rowsFor } from '../test/proxy/country';
 import { releasedCommand, scratchDir, startReleased, startStandIn } from '../test/proxy/start-proxy';
 import { yearOf } from '@/domain/quarter';
@@ -45,7 +45,7 @@ test('SIGTERM lets a request under way finish, and the log is written out', asyn
   standIn.delayMs = 500;
   const server = await startReleased(command, standIn);
   const search = server.search('13101', YEAR);
-  await expect.poll(() => standIn.calls.length, { timeout: 10_000 }).toBe(1);
+  await eventually(() => standIn.calls.length).toBe(1);
 
   expect(await server.stop()).toBe(0);
   expect(await search).toEqual(rowsFor('13101', YEAR));

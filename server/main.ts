@@ -1,30 +1,49 @@
-import { access, constants, mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
-import { serve, warm } from './commands';
-import { readSettings } from './settings';
+import { isMainThread, parentPort, Worker } from 'node:worker_threads';
+import { DEFAULT_TIMINGS } from './timings';
 
-const USAGE = `Usage:
-  node server.js                    serves the app and its data
-  node server.js warm [FIRST_YEAR]  fills the cache for the whole country`;
+/**
+ * V8 sizes a heap by the machine, and on a large one lets garbage take the process past 500 MB. Only a
+ * worker's heap can be sized without a command-line flag, so the server runs in one.
+ */
+const HEAP = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 384 };
+const STOP_WITHIN_MS = DEFAULT_TIMINGS.patienceMs + 3000;
+const MAX_UNWRITTEN_BYTES = 16 * 2 ** 20;
 
-async function main([command, ...rest]: string[]) {
-  if (command === '--help') return console.log(USAGE);
-  if (command && (command !== 'warm' || rest.length > 1)) throw new Error(USAGE);
+function startWorker() {
+  const { argv, stdout } = process;
+  const worker = new Worker(import.meta.filename, {
+    argv: argv.slice(2),
+    resourceLimits: HEAP,
+    stdout: true,
+  });
+  worker.on('exit', (code) => (process.exitCode = code));
 
-  const options = {
-    ...readSettings(process.env),
-    geoDir: join(import.meta.dirname, 'geo'),
-    webDir: join(import.meta.dirname, 'web'),
-  };
-  await mkdir(options.cacheDir, { recursive: true })
-    .then(() => access(options.cacheDir, constants.W_OK))
-    .catch((cause: Error) => {
-      throw new Error(`CACHE_DIR must be a folder that can be written to: ${cause.message}`, { cause });
-    });
-  await (command ? warm(options, rest[0]) : serve(options));
+  // When the log's disk is full, lines are lost and the server carries on.
+  stdout.on('error', () => {});
+  worker.stdout.on('data', (lines: Buffer) => {
+    if (stdout.writableLength < MAX_UNWRITTEN_BYTES) stdout.write(lines);
+  });
+
+  // Signals reach only this thread. Until the worker asks for them, they end the process at once.
+  worker.once('message', () => {
+    for (const signal of ['SIGINT', 'SIGTERM']) {
+      process.once(signal, () => {
+        worker.postMessage(signal);
+        setTimeout(() => worker.terminate(), STOP_WITHIN_MS).unref();
+      });
+    }
+  });
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+const nextSignal = () =>
+  new Promise<string>((resolve) => parentPort!.once('message', resolve).postMessage('pass signals on'));
+
+if (isMainThread) {
+  startWorker();
+} else {
+  const { runCommand } = await import('./commands');
+  await runCommand(process.argv.slice(2), import.meta.dirname, nextSignal).catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  });
+}

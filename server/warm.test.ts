@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { callsTo } from '../test/proxy/client';
+import { callsTo, eventually } from '../test/proxy/client';
 import { between, rowsFor } from '../test/proxy/country';
 import { startProxy, travelTo } from '../test/proxy/start-proxy';
 import { warmCache } from './warm';
@@ -30,7 +30,7 @@ test('a running server takes up what warming has renewed, with no call of its ow
 
   travelTo('2025-08-03');
   await warmCache(proxy, 2025, () => {});
-  await expect.poll(cacheControl).toBe('public, max-age=3600');
+  await eventually(cacheControl).toBe('public, max-age=3600');
   expect((await proxy.stats()).upstream.calls).toBe(1);
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createProxyClient } from '@/data/proxy-client';
-import { refusalOf } from '../../test/proxy/client';
+import { eventually, refusalOf } from '../../test/proxy/client';
 import { between } from '../../test/proxy/country';
 import { startProxy, travelTo } from '../../test/proxy/start-proxy';
 
@@ -30,7 +30,7 @@ test('a reply that is asked for again gets smaller, with the same content and ET
   };
   const first = await read();
 
-  await expect.poll(async () => (await read()).bytes).toBeLessThan(first.bytes);
+  await eventually(async () => (await read()).bytes).toBeLessThan(first.bytes);
   expect((await read()).content).toEqual(first.content);
 });
 

@@ -10,9 +10,9 @@ import { ProxyError } from '../proxy-error';
 import { newestQuarter } from '../store/newest-quarter';
 import { createYearStore } from '../store/year-store';
 import { readQuery } from './read-query';
-import { createReplyCache, type PreparedReply } from './reply-cache';
+import { createReplyCache, uncompressed, type PreparedReply } from './reply-cache';
 
-function send({ headers }: FastifyRequest, reply: FastifyReply, prepared: PreparedReply) {
+function answer({ headers }: FastifyRequest, reply: FastifyReply, prepared: PreparedReply) {
   const { body, isComplete, expiresAt } = prepared;
   reply.header('vary', 'accept-encoding');
   if (isComplete) {
@@ -23,8 +23,10 @@ function send({ headers }: FastifyRequest, reply: FastifyReply, prepared: Prepar
     reply.header('cache-control', 'no-store');
   }
   const encoding = negotiate(headers['accept-encoding'] ?? '', ['br', 'gzip']);
-  if (encoding) reply.header('content-encoding', encoding);
-  return reply.type('application/json; charset=utf-8').send(body[encoding ?? 'identity']);
+  reply.type('application/json; charset=utf-8');
+  if (!encoding) return uncompressed(body);
+  reply.header('content-encoding', encoding);
+  return body[encoding];
 }
 
 /** What the app calls. docs/proxy-api.md is the reference. */
@@ -50,9 +52,9 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
     '/api/transactions/:code',
     (request, reply) => {
       const prepared = replies.find(request.url);
-      if (prepared) return void send(request, reply, prepared);
+      if (prepared) return answer(request, reply, prepared);
       const query = readQuery(context, request.params.code, request.query);
-      return patiently(replies.get(query)).then((built) => send(request, reply, built));
+      return patiently(replies.get(query)).then((built) => answer(request, reply, built));
     },
   );
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { refusalOf } from '../../test/proxy/client';
+import { eventually, refusalOf } from '../../test/proxy/client';
 import { between } from '../../test/proxy/country';
 import { startProxy } from '../../test/proxy/start-proxy';
 
@@ -77,8 +77,8 @@ test("each request is one line of the access log, without a link's coordinates",
   logged.length = 0;
   await get('/saved?lat=35.74&lng=139.62');
 
-  await expect
-    .poll(() => logged)
-    .toMatchObject([{ ip: '127.0.0.1', method: 'GET', path: '/saved', status: 404 }]);
+  await eventually(() => logged).toMatchObject([
+    { ip: '127.0.0.1', method: 'GET', path: '/saved', status: 404 },
+  ]);
   expect(JSON.stringify(logged)).not.toContain('35.74');
 });

@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, constants, gunzip, gzip } from 'node:zlib';
 import etagOf from 'etag';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
@@ -9,16 +9,15 @@ import type { Context } from '../context';
 import { readQuarters, type QuartersQuery } from '../store/read-quarters';
 import type { YearStore } from '../store/year-store';
 
-const MEMORY_BYTES = 48 * 2 ** 20;
+const MEMORY_BYTES = 32 * 2 ** 20;
 const MAX_AGE_MS = 60 * 60 * 1000;
-/** The best quality saves a sixth more, and takes far too long for anyone to wait on. */
-const BROTLI_QUALITY = { quick: 5, best: 11 };
+/** 10 saves a seventh of the bytes and takes ten times as long. 11 saves next to nothing more. */
+const BROTLI_QUALITY = { quick: 5, best: 10 };
 const MAX_WAITING_TO_SHRINK = 40;
 
 interface Body {
   /** Weak, as every encoding shares it. */
   etag: string;
-  identity: Buffer;
   gzip: Buffer;
   br: Buffer;
   quality: keyof typeof BROTLI_QUALITY;
@@ -32,10 +31,16 @@ export interface PreparedReply {
   expiresAt: number;
 }
 
+/** Not kept: it is five times the size, and hardly any client wants it. */
+export const uncompressed = (body: Body): Promise<Buffer> => promisify(gunzip)(body.gzip);
+
 const brotli = (bytes: Buffer, quality: Body['quality']) =>
   promisify(brotliCompress)(bytes, {
     params: {
       [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY[quality],
+      // 64 KB. Repeats lie within one column, so larger windows and blocks would only take memory.
+      [constants.BROTLI_PARAM_LGWIN]: 16,
+      [constants.BROTLI_PARAM_LGBLOCK]: 16,
       [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length,
     },
   });
@@ -44,7 +49,7 @@ async function compress(identity: Buffer, old: Body | undefined): Promise<Body> 
   const etag = etagOf(identity, { weak: true });
   if (old?.etag === etag) return old;
   const [gzipped, br] = await Promise.all([promisify(gzip)(identity), brotli(identity, 'quick')]);
-  return { etag, identity, gzip: gzipped, br, quality: 'quick' };
+  return { etag, gzip: gzipped, br, quality: 'quick' };
 }
 
 /** Replies that are ready to send, each built once however many ask for it. */
@@ -53,8 +58,7 @@ export function createReplyCache({ counts, timings, log }: Context, store: YearS
   const replies = new LRUCache<string, PreparedReply, QuartersQuery>({
     maxSize: MEMORY_BYTES,
     // A small buffer is a view that keeps a larger allocation alive.
-    sizeCalculation: ({ body }) =>
-      body.identity.buffer.byteLength + body.gzip.buffer.byteLength + body.br.buffer.byteLength,
+    sizeCalculation: ({ body }) => body.gzip.buffer.byteLength + body.br.buffer.byteLength,
     ignoreFetchAbort: true,
     async fetchMethod(_key, old, { context: query }) {
       const { found, isComplete, expiresAt } = await readQuarters(store, timings, query);
@@ -70,7 +74,7 @@ export function createReplyCache({ counts, timings, log }: Context, store: YearS
     if (body.quality === 'best' || shrinking.size >= MAX_WAITING_TO_SHRINK) return;
     body.quality = 'best';
     shrinking
-      .add(async () => (body.br = await brotli(body.identity, 'best')))
+      .add(async () => (body.br = await brotli(await uncompressed(body), 'best')))
       .catch((err: unknown) => log.error({ err }, 'A reply could not be compressed further'));
   }
 

@@ -2,7 +2,7 @@ import { readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import cacache from 'cacache';
 import { expect, test } from 'vitest';
-import { callsTo, refusalOf } from '../../test/proxy/client';
+import { callsTo, eventually, refusalOf } from '../../test/proxy/client';
 import { between, countryRows, countryUntil, rowsFor } from '../../test/proxy/country';
 import { startProxy, startStandIn, travelTo } from '../../test/proxy/start-proxy';
 
@@ -27,7 +27,7 @@ test.each([
 
   travelTo(staleOn);
   await search('13101', between(quarter));
-  await expect.poll(() => standIn.calls.length).toBe(2);
+  await eventually(() => standIn.calls.length).toBe(2);
 });
 
 test('a stale year is served while it refreshes, and its new copy replaces the old one on disk', async () => {
@@ -49,7 +49,7 @@ test('a stale year is served while it refreshes, and its new copy replaces the o
   expect(await search('13101', YEAR)).toEqual(before);
 
   answer();
-  await expect.poll(() => search('13101', YEAR), { timeout: 10_000 }).toEqual(rowsFor('13101', YEAR));
+  await eventually(() => search('13101', YEAR)).toEqual(rowsFor('13101', YEAR));
   expect(callsTo(standIn)).toEqual(['13/2024', '13/2024']);
   expect(await filesIn(cacheDir)).toHaveLength(files.length);
 });
@@ -63,7 +63,7 @@ test('"no data" for a year that had rows does not wipe them', async () => {
   travelTo('2025-08-03');
   rows = () => [];
   await search('13101', YEAR);
-  await expect.poll(async () => (await stats()).upstream.failures).toBe(1);
+  await eventually(async () => (await stats()).upstream.failures).toBe(1);
   expect(await search('13101', YEAR)).toEqual(rowsFor('13101', YEAR));
 });
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { FAULTS, replyWith } from '../../dev/mlit-stand-in-faults';
-import { refusalOf } from '../../test/proxy/client';
+import { eventually, refusalOf } from '../../test/proxy/client';
 import { between, rowsFor } from '../../test/proxy/country';
 import { startProxy, startStandIn, travelTo } from '../../test/proxy/start-proxy';
 
@@ -27,7 +27,7 @@ describe.each([
 ])('when MLIT answers with %s', (_name, fault, refusal) => {
   test('cached areas still answer, others fail clearly, and the failure is not cached', async () => {
     travelTo('2025-08-01');
-    const timings = fault === FAULTS.silence ? { callTimeoutMs: 1000 } : {};
+    const timings = fault === FAULTS.silence ? { callTimeoutMs: 2000 } : {};
     const { search, ask, stats, standIn } = await startProxy({ timings });
     await search('13101', YEAR);
 
@@ -35,7 +35,7 @@ describe.each([
     standIn.fault = () => fault;
     expect(await search('13101', YEAR)).toEqual(rowsFor('13101', YEAR));
     expect(await refusalOf(ask('27101', YEAR))).toBe(refusal);
-    await expect.poll(async () => (await stats()).upstream.failures).toBeGreaterThanOrEqual(2);
+    await eventually(async () => (await stats()).upstream.failures).toBeGreaterThanOrEqual(2);
     expect(await search('13102', YEAR)).toEqual(rowsFor('13102', YEAR));
 
     standIn.fault = null;

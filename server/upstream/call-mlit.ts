@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import type { PrefectureYear } from '../prefecture-year';
 import { ProxyError } from '../proxy-error';
-import { readBody } from './read-body';
+import { readBody, type RowListener } from './read-body';
 
 const KEY_HEADER = 'ocp-apim-subscription-key';
 /** With status 404, this message alone means "no data". */
@@ -14,7 +14,12 @@ function readRetryAfter(headers: Headers): number | undefined {
   return Number.isFinite(time) ? time : undefined;
 }
 
-async function send({ upstream, timings }: Context, { prefecture, year }: PrefectureYear, stop: AbortSignal) {
+async function send(
+  { upstream, timings }: Context,
+  { prefecture, year }: PrefectureYear,
+  stop: AbortSignal,
+  onRow: RowListener,
+) {
   const timeout = AbortSignal.timeout(timings.callTimeoutMs);
   try {
     const response = await fetch(`${upstream.url}/XIT001?year=${year}&area=${prefecture}`, {
@@ -23,7 +28,11 @@ async function send({ upstream, timings }: Context, { prefecture, year }: Prefec
       redirect: 'manual',
       signal: AbortSignal.any([stop, timeout]),
     });
-    return { status: response.status, headers: response.headers, body: await readBody(response.body ?? []) };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await readBody(response.body ?? [], onRow),
+    };
   } catch (error) {
     if (timeout.aborted) throw new ProxyError('upstream-timeout', 'MLIT did not answer in time.');
     // Only the code is passed on, as a message may quote the request's headers.
@@ -32,11 +41,16 @@ async function send({ upstream, timings }: Context, { prefecture, year }: Prefec
   }
 }
 
-/** One call. Gives no rows only when MLIT says that there are none; every other reply is a `ProxyError`. */
-export async function callMlit(context: Context, id: PrefectureYear, stop: AbortSignal): Promise<unknown[]> {
-  const { status, headers, body } = await send(context, id, stop);
-  if (status === 200 && body?.status === 'OK' && Array.isArray(body.data)) return body.data as unknown[];
-  if (status === 404 && body?.message === NO_DATA_MESSAGE) return [];
+/** One call. Ends once every row has come, or MLIT has said that there are none; else a `ProxyError`. */
+export async function callMlit(
+  context: Context,
+  id: PrefectureYear,
+  stop: AbortSignal,
+  onRow: RowListener,
+): Promise<void> {
+  const { status, headers, body } = await send(context, id, stop, onRow);
+  if (status === 200 && body?.status === 'OK' && Array.isArray(body.data)) return;
+  if (status === 404 && body?.message === NO_DATA_MESSAGE) return;
 
   const retryAt = readRetryAfter(headers);
   const pauseEnd = retryAt ?? Date.now() + context.timings.pauseMs;

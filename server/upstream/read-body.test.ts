@@ -29,7 +29,9 @@ const chunkSize = fc.integer({ min: 500, max: 70_000 });
 test('a body read in batches equals the same body parsed whole', async () => {
   await fc.assert(
     fc.asyncProperty(body, chunkSize, async (json, size) => {
-      expect(JSON.stringify(await readBody(inChunks(json, size)))).toBe(JSON.stringify(JSON.parse(json)));
+      const data = [];
+      const rest = await readBody(inChunks(json, size), (row) => data.push(row));
+      expect(JSON.stringify({ ...rest, data })).toBe(JSON.stringify(JSON.parse(json)));
     }),
     { numRuns: 30 },
   );
@@ -38,7 +40,7 @@ test('a body read in batches equals the same body parsed whole', async () => {
 test('a body that stops short anywhere is not taken for a shorter list of rows', async () => {
   await fc.assert(
     fc.asyncProperty(body, chunkSize, fc.integer({ min: 1, max: 80_000 }), async (json, size, lost) => {
-      expect(await readBody(inChunks(json.slice(0, -lost), size))).toBeNull();
+      expect(await readBody(inChunks(json.slice(0, -lost), size), () => {})).toBeNull();
     }),
     { numRuns: 30 },
   );

@@ -4,6 +4,8 @@ export interface MlitBody {
   message?: unknown;
 }
 
+export type RowListener = (row: unknown) => void;
+
 const BATCH_BYTES = 48 * 1024;
 const REOPEN = Buffer.from('{"data":[');
 const decoder = new TextDecoder();
@@ -17,14 +19,22 @@ function parse(text: string): MlitBody | null {
 }
 
 /**
- * Parses a body as it arrives; `null` if it is not JSON. Read whole, Tokyo's 35 MB year takes five times
- * that in memory, and streaming parsers are five times slower than `JSON.parse`. So the text is cut after
- * a `}` and closed with `]}`, which parses only if the cut fell between two rows.
+ * Hands a body's rows to `onRow` as they arrive, and gives the rest of it; `null` if it is not JSON.
+ *
+ * Read whole, Tokyo's 35 MB year takes several times that in memory, and a streaming parser is five times
+ * slower than `JSON.parse`. So the text is cut after a `}` and closed with `]}`, which parses only if the
+ * cut fell between two rows.
  */
 export async function readBody(
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+  onRow: RowListener,
 ): Promise<MlitBody | null> {
-  const batches: MlitBody[] = [];
+  const body: MlitBody = {};
+  function take(batch: MlitBody) {
+    if (Array.isArray(batch.data)) for (const row of batch.data.splice(0)) onRow(row);
+    return Object.assign(body, batch);
+  }
+
   let pending: Uint8Array[] = [];
   let [pendingBytes, cutAtBytes] = [0, BATCH_BYTES];
 
@@ -37,7 +47,7 @@ export async function readBody(
     const cut = bytes.lastIndexOf('},');
     const batch = parse(`${decoder.decode(bytes.subarray(0, cut + 1))}]}`);
     if (batch && Object.keys(batch).at(-1) === 'data') {
-      batches.push(batch);
+      take(batch);
       pending = [REOPEN, bytes.subarray(cut + 2)];
       [pendingBytes, cutAtBytes] = [0, BATCH_BYTES];
     } else {
@@ -46,6 +56,5 @@ export async function readBody(
   }
 
   const last = parse(decoder.decode(Buffer.concat(pending)));
-  if (!last || batches.length === 0) return last;
-  return { ...batches[0], ...last, data: [...batches, last].flatMap(({ data }) => data) };
+  return last && take(last);
 }

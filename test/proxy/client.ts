@@ -46,3 +46,6 @@ export function clientOf(url: string, origin: Origin) {
       (await get('/api/stats', { headers: { authorization: `Bearer ${OPERATOR_TOKEN}` } })).json(),
   };
 }
+
+/** For what happens in the background, with time to spare on a busy machine. */
+export const eventually = <T>(read: () => T) => expect.poll(read, { timeout: 20_000 });

@@ -6,7 +6,7 @@ import { delimiter, join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import which from 'which';
 import { PROJECT_ROOT } from '../../scripts/data-dir';
-import { callsTo, clientOf } from './client';
+import { callsTo, clientOf, eventually } from './client';
 import { between, CODES, PREFECTURES, rowsFor } from './country';
 import { stopperOf } from './server-process';
 import { releasedCommand, scratchDir, startProxy, startReleased, startStandIn } from './start-proxy';
@@ -45,7 +45,7 @@ async function startNginx([first, second]) {
   const stop = stopperOf(spawn(nginx, ['-c', file, '-e', 'stderr'], { stdio: 'inherit' }));
   onTestFinished(async () => void (await stop()));
   const client = clientOf(`http://127.0.0.1:${port}`, 'mlit');
-  await expect.poll(async () => (await client.get('/healthz')).status, { timeout: 10_000 }).toBe(200);
+  await eventually(async () => (await client.get('/healthz')).status).toBe(200);
   return client;
 }
 
@@ -83,7 +83,7 @@ describe.skipIf(!nginx)('two proxies behind nginx', async () => {
     let stopped;
     // The signal comes while a request is waiting for MLIT.
     slowStandIn.delayMs = 300;
-    slowStandIn.fault = () => void (stopped = doomed.stop(signal));
+    slowStandIn.fault = () => void (stopped ??= doomed.stop(signal));
 
     for (const code of everywhere('101')) await expectRightRows(client, [code], between('2024Q4'));
     expect(await stopped).toBe(signal === 'SIGTERM' ? 0 : null);

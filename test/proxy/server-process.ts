@@ -3,26 +3,15 @@ import { once } from 'node:events';
 import { mkdir, open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { build } from 'esbuild';
-import { PROJECT_ROOT } from '../../scripts/data-dir';
+import { packageServer } from '../../scripts/build/package-server';
 import { writeCodeIndex } from './code-index';
 
 /** Lays `dir` out like `dist/`, with an empty web app. Gives the server's file. */
 export async function buildServer(dir: string, municipalityCodes: readonly string[]): Promise<string> {
-  const outfile = join(dir, 'server.mjs');
   await mkdir(join(dir, 'web'), { recursive: true });
-  await writeCodeIndex(join(dir, 'geo'), municipalityCodes);
-  await build({
-    entryPoints: [join(PROJECT_ROOT, 'server', 'main.ts')],
-    outfile,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    banner: {
-      js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
-    },
-  });
-  return outfile;
+  await writeCodeIndex(join(dir, 'codes'), municipalityCodes);
+  await packageServer(dir, join(dir, 'codes'));
+  return join(dir, 'server.js');
 }
 
 /** Gives a function that signals the child and waits for its exit code. */
