@@ -8,6 +8,7 @@ import { LoadNotice } from '@/features/sales/load-notice';
 import { NoteField, StarButton, SavingNotices } from '@/features/saved/saving-controls';
 import { useSaving } from '@/features/saved/use-saving';
 import { SourceCredit } from '@/features/settings/credits';
+import { ShareButton } from '@/features/share/share-button';
 import { returnToMap } from '@/features/shell/navigation';
 import { Page, Screen } from '@/features/shell/screen';
 import { NO_VALUE } from '@/i18n/format';
@@ -20,11 +21,12 @@ import { EmptyState, Loading } from '@/ui/empty-state';
 import { Figure } from '@/ui/figure';
 import { Row } from '@/ui/layout';
 import { FactRow } from '@/ui/list-row';
-import { Section } from '@/ui/section';
+import { Fold, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { describeSale, type SaleField } from './describe-sale';
+import { SimilarSales } from './similar-sales';
 import { usePlaceName } from './use-place-name';
-import { useTransaction } from './use-transaction';
+import { transactionHref, useTransaction } from './use-transaction';
 
 const SECTIONS: [keyof typeof detailMessages.en.sections, SaleField[]][] = [
   ['building', ['floorArea', 'floorPlan', 'buildingYear', 'age', 'structure', 'renovated', 'use', 'purpose']],
@@ -68,7 +70,12 @@ function Detail({ transaction }: { transaction: Transaction }) {
       title={place.district}
       subtitle={place.municipality}
       origin={transaction.origin}
-      actions={<StarButton saving={saving} />}
+      actions={
+        <>
+          <StarButton saving={saving} />
+          <ShareButton title={`${place.district} ${text.price}`} href={transactionHref(transaction.id)} />
+        </>
+      }
     >
       <SavingNotices saving={saving} inset />
       <Page>
@@ -91,6 +98,9 @@ function Detail({ transaction }: { transaction: Transaction }) {
           )}
         </Card>
         <NoteField saving={saving} />
+        <Fold label={t.similarSales}>
+          <SimilarSales transaction={transaction} />
+        </Fold>
         {sections.map(([section, fields]) => (
           <Section key={section} title={t.sections[section]}>
             <RowCard>

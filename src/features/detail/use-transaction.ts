@@ -1,14 +1,17 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { applyFilter } from '@/domain/apply-filter';
 import { NO_FILTER } from '@/domain/filter';
 import type { Sales } from '@/domain/sales';
+import { columnOf } from '@/domain/sales-columns';
 import type { Transaction } from '@/domain/transaction';
 import { addressOfId } from '@/domain/transaction-id';
 import { defineStore } from '@/features/app-state/define-store';
 import { useServices } from '@/features/app-state/services';
 import { useLive } from '@/features/app-state/use-user-data';
 import { useSales } from '@/features/sales/use-sales';
+
+export const transactionHref = (id: string): Href => ({ pathname: '/transaction/[id]', params: { id } });
 
 interface HandOver {
   /** The transaction last tapped, so that its detail need not look for it. */
@@ -20,16 +23,22 @@ const useHandOver = defineStore<HandOver>(() => (set) => ({
   tapped: null,
   open(tapped) {
     set({ tapped });
-    router.push({ pathname: '/transaction/[id]', params: { id: tapped.id } });
+    router.push(transactionHref(tapped.id));
   },
 }));
 
 export const useOpenTransaction = () => useHandOver((state) => state.open);
 
-function findIn(sales: Sales, id: string): Transaction | undefined {
-  const row = applyFilter(sales, NO_FILTER).rows.find(
-    (candidate) => sales.transactionAt(candidate).id === id,
+/** Ids are slow to make, so it tries only the rows of the id's quarter, and of the price where that is known. */
+export function rowOfId(sales: Sales, id: string, priceYen: number | null = null): number | undefined {
+  const [quarters, quarter] = [columnOf(sales, 'quarter'), addressOfId(id)?.quarter];
+  return applyFilter(sales, { ...NO_FILTER, priceMin: priceYen, priceMax: priceYen }).rows.find(
+    (row) => quarters[row] === quarter && sales.transactionAt(row).id === id,
   );
+}
+
+function findIn(sales: Sales, id: string): Transaction | undefined {
+  const row = rowOfId(sales, id);
   return row === undefined ? undefined : sales.transactionAt(row);
 }
 

@@ -1,5 +1,6 @@
 import type { MlitField } from '@/domain/mlit-row';
-import { buildingAge, type Transaction } from '@/domain/transaction';
+import type { SaleFacts } from '@/domain/normalise';
+import { buildingAge } from '@/domain/transaction';
 import { MLIT_CREDIT } from '@/i18n/credits';
 import type { Language } from '@/i18n/language';
 import { detailMessages } from '@/i18n/messages/detail';
@@ -20,14 +21,13 @@ function translatorInto(language: Language) {
 }
 
 /** Figures are bare numbers, with the unit in the header. One that could not be read stays as published. */
-export function saleColumns(language: Language): Column<Transaction>[] {
+export function saleColumns(language: Language): Column<SaleFacts>[] {
   const [t, terms] = [exportMessages[language], termMessages[language]];
   const { fields, renovated } = detailMessages[language];
   const word = translatorInto(language);
   const measured = (field: keyof typeof fields, unit: keyof typeof t.units) =>
     t.withUnit(fields[field], t.units[unit]);
-  const floorField = ({ type }: Transaction): MlitField =>
-    type === 'condominium' ? 'Area' : 'TotalFloorArea';
+  const floorField = ({ type }: SaleFacts): MlitField => (type === 'condominium' ? 'Area' : 'TotalFloorArea');
 
   return [
     [fields.prefecture, (sale) => sale.prefecture],
@@ -70,7 +70,6 @@ export function saleColumns(language: Language): Column<Transaction>[] {
     [fields.circumstances, (sale) => word(sale.circumstances)],
     [fields.category, (sale) => terms.category[sale.category]],
     [fields.municipalityCode, (sale) => sale.municipalityCode],
-    [t.headers.id, (sale) => sale.id],
     [
       t.headers.source,
       (sale) => (sale.origin === 'sample' ? settingsMessages[language].sampleCredit : MLIT_CREDIT.source),

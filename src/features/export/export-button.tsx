@@ -20,8 +20,9 @@ interface ExportButtonProps {
   load: SalesLoad;
 }
 
+/** Without their ids, which mean nothing outside the app and would treble the work. */
 function* salesOf(selections: Selections) {
-  for (const { sales, rows } of selections) for (const row of rows) yield sales.transactionAt(row);
+  for (const { sales, rows } of selections) for (const row of rows) yield sales.factsAt(row);
 }
 
 export function ExportButton({ selections, name, load }: ExportButtonProps) {

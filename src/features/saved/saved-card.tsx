@@ -44,7 +44,12 @@ export function SavedCard<T extends { origin: Origin }>({ list, entry, children 
             <NoteField saving={saving} autoFocus />
           </Column>
         ) : (
-          <Touchable testID="edit-note" onPress={() => setEditing(true)} style={[rowStyles.row, layout.fill]}>
+          <Touchable
+            testID="edit-note"
+            aria-label={saving.note ? t.editNote(saving.note) : t.addNote}
+            onPress={() => setEditing(true)}
+            style={[rowStyles.row, layout.fill]}
+          >
             <Icon glyph={Pencil} tone="secondary" size={14} />
             <Text variant="detail" tone={saving.note ? 'text' : 'secondary'} style={layout.fill}>
               {saving.note || t.addNote}

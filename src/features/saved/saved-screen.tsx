@@ -1,30 +1,49 @@
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { FlatList, View } from 'react-native';
-import type { Noted } from '@/data/user-data-types';
+import { SectionList, View } from 'react-native';
+import type { Noted, PriceCheck } from '@/data/user-data-types';
 import type { Transaction } from '@/domain/transaction';
 import { useServices } from '@/features/app-state/services';
 import { useLive } from '@/features/app-state/use-user-data';
 import { TransactionRow } from '@/features/detail/transaction-row';
 import { useOpenTransaction } from '@/features/detail/use-transaction';
+import { ExportSavedButton } from '@/features/export/export-saved-button';
+import { CheckRow } from '@/features/price-check/check-row';
 import { pageProps, Screen } from '@/features/shell/screen';
 import { useMessages } from '@/i18n/language';
 import { savedMessages } from '@/i18n/messages/saved';
 import { EmptyState, Loading } from '@/ui/empty-state';
+import { Text } from '@/ui/text';
 import { SavedCard } from './saved-card';
+
+type Entry = Noted<PriceCheck> | Noted<Transaction>;
+
+const isCheck = (entry: Entry): entry is Noted<PriceCheck> => 'question' in entry.snapshot;
 
 export function SavedScreen() {
   const t = useMessages(savedMessages);
-  const entries = useLive(useServices().userData.savedTransactions);
+  const { priceChecks, savedTransactions } = useServices().userData;
+  const [checks, transactions] = [useLive(priceChecks), useLive(savedTransactions)];
+  const sections: { key: 'priceChecks' | 'transactions'; data: Entry[] }[] = [
+    { key: 'priceChecks', data: checks ?? [] },
+    { key: 'transactions', data: transactions ?? [] },
+  ];
   return (
-    <Screen title={t.title}>
-      <FlatList
+    <Screen title={t.title} actions={<ExportSavedButton entries={transactions ?? []} />}>
+      <SectionList
         {...pageProps}
-        data={entries}
-        renderItem={({ item }) => <SavedTransaction entry={item} />}
+        sections={sections.filter(({ data }) => data.length > 0)}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) => (
+          <Text role="heading" aria-level={2} variant="heading" style={{ paddingBottom: 6 }}>
+            {t[section.key]}
+          </Text>
+        )}
+        renderSectionFooter={() => <View style={{ height: 20 }} />}
+        renderItem={({ item }) => <SavedEntry entry={item} />}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={
-          entries ? <EmptyState icon={Star} title={t.empty} help={t.emptyHelp} /> : <Loading />
+          checks && transactions ? <EmptyState icon={Star} title={t.empty} help={t.emptyHelp} /> : <Loading />
         }
       />
     </Screen>
@@ -33,11 +52,19 @@ export function SavedScreen() {
 
 const Gap = () => <View style={{ height: 12 }} />;
 
-const SavedTransaction = memo(function SavedTransaction({ entry }: { entry: Noted<Transaction> }) {
+const SavedEntry = memo(function SavedEntry({ entry }: { entry: Entry }) {
+  const { priceChecks, savedTransactions } = useServices().userData;
   const open = useOpenTransaction();
+  if (isCheck(entry)) {
+    return (
+      <SavedCard list={priceChecks} entry={entry}>
+        <CheckRow check={entry.snapshot} />
+      </SavedCard>
+    );
+  }
   const { snapshot } = entry;
   return (
-    <SavedCard list={useServices().userData.savedTransactions} entry={entry}>
+    <SavedCard list={savedTransactions} entry={entry}>
       <TransactionRow
         sale={snapshot}
         place={snapshot.municipality + snapshot.district}

@@ -10,13 +10,15 @@ import { TextField } from '@/ui/text-field';
 import { PAGE_MARGIN } from '@/ui/theme';
 import { MAX_NOTE_CHARACTERS, type Saving } from './use-saving';
 
-export function StarButton({ saving: { isSaved, save, unsave } }: { saving: Saving }) {
+export function StarButton({ saving, disabled }: { saving: Saving; disabled?: boolean }) {
+  const { isSaved, save, unsave } = saving;
   const [t, common] = [useMessages(savedMessages), useMessages(commonMessages)];
   return (
     <IconButton
       testID="star"
       icon={Star}
       tone="accent"
+      disabled={disabled}
       filled={isSaved}
       label={isSaved ? t.unsave : common.save}
       onPress={isSaved ? unsave : save}
@@ -24,7 +26,13 @@ export function StarButton({ saving: { isSaved, save, unsave } }: { saving: Savi
   );
 }
 
-export function NoteField({ saving, autoFocus }: { saving: Saving; autoFocus?: boolean }) {
+interface NoteFieldProps {
+  saving: Saving;
+  autoFocus?: boolean;
+  readOnly?: boolean;
+}
+
+export function NoteField({ saving, autoFocus, readOnly }: NoteFieldProps) {
   const [t, common] = [useMessages(savedMessages), useMessages(commonMessages)];
   const { note, setNote, charactersOver, isRead, isSaved } = saving;
   return (
@@ -32,7 +40,7 @@ export function NoteField({ saving, autoFocus }: { saving: Saving; autoFocus?: b
       testID="note"
       multiline
       autoFocus={autoFocus}
-      readOnly={!isRead}
+      readOnly={readOnly || !isRead}
       label={common.note}
       placeholder={isSaved ? t.addNote : t.noteSaves}
       value={note}

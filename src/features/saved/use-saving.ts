@@ -10,35 +10,39 @@ export type Saving = ReturnType<typeof useSaving>;
 
 /** The star and the note of one thing that can be saved. Typing a note saves it, keystroke by keystroke. */
 export function useSaving<T>(list: NotedList<T>, id: string, snapshot: T) {
-  const storedNote = useSyncExternalStore(
-    list.subscribe,
-    () => list.get()?.find((entry) => entry.id === id)?.note,
-  );
+  const storedNoteOf = (owner: string) => list.get()?.find((entry) => entry.id === owner)?.note;
+  const storedNote = useSyncExternalStore(list.subscribe, () => storedNoteOf(id));
   const isSaved = storedNote !== undefined;
   const writes = useWrites();
   const track = useAnalytics();
-  /** Text that storage does not hold yet, or could not take. */
-  const [unstored, setUnstored] = useState<string | null>(null);
-  const [isAsking, setAsking] = useState(false);
-  const note = unstored ?? storedNote ?? '';
+  /** Text that storage does not hold yet, or could not take. By id, as editing a price check changes its id. */
+  const [unstored, setUnstored] = useState<Partial<Record<string, string>>>({});
+  const [askedAbout, setAskedAbout] = useState<string | null>(null);
+  const note = unstored[id] ?? storedNote ?? '';
 
   async function setNote(text: string) {
-    setUnstored(text);
+    setUnstored((all) => ({ ...all, [id]: text }));
     if (!isSaved) track('save');
     const fitting = Array.from(text).slice(0, MAX_NOTE_CHARACTERS).join('');
     const isStored = await writes.watch(list.save(id, snapshot, fitting));
-    if (isStored) setUnstored((latest) => (latest === fitting ? null : latest));
+    if (isStored) setUnstored((all) => (all[id] === fitting ? { ...all, [id]: undefined } : all));
+    return isStored;
   }
 
   function save() {
-    if (unstored !== null) return setNote(unstored);
+    if (unstored[id] !== undefined) return setNote(unstored[id]);
     track('save');
     return writes.watch(list.save(id, snapshot));
   }
 
-  async function remove() {
-    setAsking(false);
-    if (await writes.watch(list.remove(id))) setUnstored(null);
+  async function remove(owner: string) {
+    setAskedAbout(null);
+    if (await writes.watch(list.remove(owner))) setUnstored((all) => ({ ...all, [owner]: undefined }));
+  }
+
+  /** Takes over another entry's note. That entry goes only once the note is safely stored here. */
+  async function replace(owner: string) {
+    if (await setNote(unstored[owner] ?? storedNoteOf(owner) ?? '')) await remove(owner);
   }
 
   return {
@@ -48,12 +52,13 @@ export function useSaving<T>(list: NotedList<T>, id: string, snapshot: T) {
     note,
     charactersOver: characterCount(note) - MAX_NOTE_CHARACTERS,
     error: writes.error,
-    isAsking,
+    isAsking: askedAbout === id,
     setNote,
     save,
+    replace,
     /** Asks first if a note would go with it. */
-    unsave: () => (note ? setAsking(true) : remove()),
-    confirmUnsave: remove,
-    cancelUnsave: () => setAsking(false),
+    unsave: () => (note ? setAskedAbout(id) : remove(id)),
+    confirmUnsave: () => remove(id),
+    cancelUnsave: () => setAskedAbout(null),
   };
 }

@@ -1,12 +1,12 @@
-import { Link, useLocalSearchParams, useSegments, type Href } from 'expo-router';
+import { useLocalSearchParams, useSegments, type Href } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import { useServices } from '@/features/app-state/services';
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { shareMessages } from '@/i18n/messages/share';
 import { IconButton } from '@/ui/icon-button';
 import { showToast } from '@/ui/toast';
 import { shareLink } from './share-link';
+import { useWebLink } from './use-web-link';
 
 interface ShareButtonProps {
   /** Goes with the link, as a mail's subject does. */
@@ -17,15 +17,13 @@ interface ShareButtonProps {
   kind?: 'plain' | 'floating';
 }
 
-/** Shares a link to the web app, which anyone can open. */
 export function ShareButton({ title, href, label, kind }: ShareButtonProps) {
   const [t, { appName }] = [useMessages(shareMessages), useMessages(commonMessages)];
-  const { webUrl } = useServices();
+  const linkTo = useWebLink();
   const ownHref = { pathname: `/${useSegments().join('/')}`, params: useLocalSearchParams() };
 
   function share() {
-    const url = webUrl.replace(/\/$/, '') + Link.resolveHref(href ?? ownHref);
-    shareLink(url, title ? `${title} · ${appName}` : appName).then(
+    shareLink(linkTo(href ?? ownHref), title ? `${title} · ${appName}` : appName).then(
       (outcome) => outcome === 'copied' && showToast(t.copied),
       () => showToast(t.failed),
     );

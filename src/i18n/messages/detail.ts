@@ -5,6 +5,11 @@ export const detailMessages = defineMessages({
     title: 'Transaction',
     notFound: 'This transaction was not found',
     notFoundHelp: 'The link may be incomplete, or the record may have been revised.',
+    similarSales: 'Similar sales',
+    similarHelp: (period: string) =>
+      `The most alike in place, size, age and date, from ${period}. Prices are as they were then.`,
+    noneSimilar: 'No other sale of this kind was reported nearby.',
+    notInRecords: 'This sale is not in the current records, so it cannot be compared.',
     sections: {
       building: 'Building',
       land: 'Land',
@@ -55,6 +60,11 @@ export const detailMessages = defineMessages({
     title: '取引の詳細',
     notFound: 'この取引は見つかりませんでした',
     notFoundHelp: 'リンクが不完全か、記録が更新された可能性があります。',
+    similarSales: '似ている取引',
+    similarHelp: (period) =>
+      `${period}の取引を、場所・面積・築年・時期が近い順に並べています。価格は取引当時のものです。`,
+    noneSimilar: '周辺に同じ種類の取引はほかにありません。',
+    notInRecords: 'この取引は現在の記録に含まれていないため、比較できません。',
     sections: {
       building: '建物',
       land: '土地',

@@ -4,7 +4,10 @@ export const savedMessages = defineMessages({
   en: {
     title: 'Saved',
     empty: 'No saved transactions yet',
-    emptyHelp: 'Tap the star on a transaction to keep it here, with a note.',
+    emptyHelp: 'Tap the star on a transaction or a price check to keep it here, with a note.',
+    priceChecks: 'Price checks',
+    transactions: 'Transactions',
+    editNote: (note: string) => `Edit the note: ${note}`,
     unsave: 'Unsave',
     addNote: 'Add a note',
     noteSaves: 'Add a note to save it',
@@ -15,7 +18,10 @@ export const savedMessages = defineMessages({
   ja: {
     title: '保存済み',
     empty: '保存した取引はまだありません',
-    emptyHelp: '取引の詳細で星をタップすると、メモと一緒にここに保存できます。',
+    emptyHelp: '取引の詳細や価格チェックで星をタップすると、メモと一緒にここに保存できます。',
+    priceChecks: '価格チェック',
+    transactions: '取引',
+    editNote: (note) => `メモを編集：${note}`,
     unsave: '保存を解除',
     addNote: 'メモを追加',
     noteSaves: 'メモを書くと保存されます',
