@@ -7,11 +7,13 @@ interface LinkProblems {
   /** Parameters of the last link that were left out. */
   ignored: string[];
   setIgnored: (ignored: string[]) => void;
+  alsoIgnore: (more: string[]) => void;
 }
 
 export const useLinkProblems = defineStore<LinkProblems>(() => (set) => ({
   ignored: [],
   setIgnored: (ignored) => set({ ignored }),
+  alsoIgnore: (more) => set(({ ignored }) => ({ ignored: [...ignored, ...more] })),
 }));
 
 /**

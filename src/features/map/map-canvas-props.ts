@@ -19,7 +19,7 @@ export interface MapScene {
   districts: Shape[];
   /** By district key. A district that is not here is drawn uncoloured. */
   fills: ReadonlyMap<string, string>;
-  /** The searched municipalities. */
+  /** The searched municipalities and, when there are no tiles, the others in view. */
   borders: Shape[];
   selected: Shape[];
   pins: Pin[];
@@ -32,5 +32,6 @@ export interface MapCanvasProps extends MapScene {
   labelOf: (pin: Pin) => string;
   onSettled: (viewport: Viewport, byHand: boolean) => void;
   onGroundPress: (point: LatLng) => void;
+  onTileError: () => void;
   onPinPress: (pin: Pin) => void;
 }

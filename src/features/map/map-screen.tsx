@@ -12,6 +12,7 @@ import { Column, layout } from '@/ui/layout';
 import { BottomControls } from './bottom-controls';
 import { MapCanvas } from './map-canvas';
 import type { Pin } from './pins';
+import { RefusalNotice } from './refusal-notice';
 import { ResultCard } from './result-card';
 import { TopControls } from './top-controls';
 import { useCameraStore } from './use-camera-store';
@@ -24,7 +25,6 @@ import { useTileCheck } from './use-tile-check';
 export function MapScreen({ coveredLeft = 0 }: { coveredLeft?: number }) {
   const results = useResults(useSearchedCodes());
   const shading = useShading(results);
-  useTileCheck();
   return (
     <View style={layout.fill}>
       <SafeAreaView
@@ -35,8 +35,9 @@ export function MapScreen({ coveredLeft = 0 }: { coveredLeft?: number }) {
           <LinkNotice floating />
           <LoadNotice load={results.load} floating />
         </Column>
+        <BottomControls load={results.load} />
         <Column gap={8} style={[styles.column, layout.passThrough]}>
-          <BottomControls load={results.load} />
+          <RefusalNotice />
           <ResultCard results={results} shading={shading} />
         </Column>
       </SafeAreaView>
@@ -49,15 +50,17 @@ function ResultMap({ results, shading }: { results: Results; shading: Shading | 
   const [t, common] = [useMessages(mapMessages), useMessages(commonMessages)];
   const { move, onSettled } = useCameraStore((state) => state);
   const dismissRefusal = useSearchStore((state) => state.dismissRefusal);
+  const { hasTiles, onTileError } = useTileCheck();
   const labelOf = ({ members, count }: Pin) =>
     t.pin(members[0]!.district.name || common.unnamedDistrict, members.length - 1, count);
   return (
     <MapCanvas
-      {...useMapScene(results, shading)}
+      {...useMapScene(results, shading, hasTiles)}
       {...useMapPresses(results.districts)}
       tileUrl={useServices().tileUrl}
       move={move}
       labelOf={labelOf}
+      onTileError={onTileError}
       onSettled={(viewport, byHand) => {
         onSettled(viewport, byHand);
         if (byHand) dismissRefusal();

@@ -79,6 +79,8 @@ export function placePins(
 
 /** A closer view in which a merged pin comes apart, or `null` if its districts share one spot. */
 export function cameraOpening(pin: Pin, { camera, size }: Viewport): Camera | null {
+  // Only a screen reader can press one outside the view.
+  if (!pin.isNearView) return { ...pin.position, zoom: camera.zoom };
   const bounds = boundsAround(pin.members.map(({ district }) => district.centre));
   // Once they span twice the spacing, one of them is out of the first one's reach.
   const parting = cameraFitting(bounds, { width: 2 * PIN_SPACING, height: 2 * PIN_SPACING }).zoom + ZOOM_STEP;

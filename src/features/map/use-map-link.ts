@@ -3,7 +3,7 @@ import { useServices } from '@/features/app-state/services';
 import { useColouringLink } from '@/features/colouring/use-colouring-store';
 import { useFilterLink } from '@/features/filter/use-filter-store';
 import type { LinkPart } from '@/features/links/link-part';
-import { useLink } from '@/features/links/use-link';
+import { useLink, useLinkProblems } from '@/features/links/use-link';
 import type { Camera } from '@/geography/types';
 import { cameraLink, searchLink } from './map-link';
 import { useCameraStore } from './use-camera-store';
@@ -11,10 +11,21 @@ import { revealsPosition, useLocationStore } from './use-location-store';
 import { useSearchedCodes, useSearchStore } from './use-search-store';
 
 export function useSearchLink(): LinkPart {
-  return searchLink(
-    useSearchedCodes(),
-    useSearchStore((state) => state.searchCodes),
-  );
+  const { geography } = useServices();
+  const searchCodes = useSearchStore((state) => state.searchCodes);
+  const alsoIgnore = useLinkProblems((state) => state.alsoIgnore);
+
+  async function searchKnown(linked: string[]) {
+    searchCodes(linked);
+    // If the list of municipalities cannot be read, the search itself will say so.
+    const known = await Promise.all(
+      linked.map((code) => geography.municipality(code).then(Boolean, () => true)),
+    );
+    if (known.every(Boolean)) return;
+    searchCodes(linked.filter((_, index) => known[index]));
+    alsoIgnore(linked.filter((_, index) => !known[index]));
+  }
+  return searchLink(useSearchedCodes(), searchKnown);
 }
 
 /** The view, if someone has chosen it and it does not give the device's position away. */

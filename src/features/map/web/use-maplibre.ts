@@ -20,13 +20,14 @@ const MOVE_MS = 450;
 const optionsFor = ({ lat, lng, zoom }: Camera) => ({ center: { lat, lng }, zoom: zoom - ZOOM_OFFSET });
 
 /** Makes the map, and ties its camera, presses and theme to the props. `map` is `null` until it can be drawn on. */
-export function useMapLibre({ tileUrl, move, onSettled, onGroundPress }: MapCanvasProps) {
+export function useMapLibre({ tileUrl, move, onSettled, onGroundPress, onTileError }: MapCanvasProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | null>(null);
   const theme = useTheme();
   const label = useMessages(mapMessages).map;
 
   const press = useEffectEvent(onGroundPress);
+  const tileFailed = useEffectEvent(onTileError);
   const settle = useEffectEvent((settled: MapLibre, byHand: boolean) => {
     const { clientWidth: width, clientHeight: height } = settled.getContainer();
     const { lat, lng } = settled.getCenter();
@@ -63,6 +64,9 @@ export function useMapLibre({ tileUrl, move, onSettled, onGroundPress }: MapCanv
     });
     created.on('movestart', () => clearTimeout(pendingPress));
     created.on('moveend', ({ originalEvent }) => settle(created, originalEvent !== undefined));
+    created.on('error', (event) =>
+      'sourceId' in event && event.sourceId === 'tiles' ? tileFailed() : console.error(event.error),
+    );
     created.once('style.load', () => setMap(created));
     return () => created.remove();
   }, []);
