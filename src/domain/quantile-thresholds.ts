@@ -1,5 +1,5 @@
 /**
- * The lowest value of each class after the first, for classes as equal in size as ties allow.
+ * The breaks between classes as equal in size as ties allow, each halfway between two values.
  *
  * d3's own quantile scale repeats a threshold where values tie, which leaves classes empty. This one
  * cuts only between distinct values, where the sum of the squared class sizes is least.
@@ -36,6 +36,11 @@ export function quantileThresholds(sorted: readonly number[], classes: number): 
     startsByClass.unshift(starts);
   }
 
+  const thresholds: number[] = [];
   let cut = lastCut;
-  return startsByClass.map((starts) => sorted[cuts[(cut = starts[cut]!)]!]!).reverse();
+  for (const starts of startsByClass) {
+    cut = starts[cut]!;
+    thresholds.unshift((sorted[cuts[cut]! - 1]! + sorted[cuts[cut]!]!) / 2);
+  }
+  return thresholds;
 }
