@@ -6,7 +6,7 @@ import getPort, { portNumbers } from 'get-port';
 import type { Origin } from '@/domain/mlit-row';
 import { PROJECT_ROOT } from '../scripts/data-dir';
 import { ensureGeography } from '../scripts/ensure-geography';
-import { copyMapWorker, EXPO_CLI } from '../scripts/expo-cli';
+import { copyMapWorker, DEV_SERVER_NODE_OPTIONS, EXPO_CLI } from '../scripts/expo-cli';
 import { startBackend } from './backend';
 import { listRecordings, recordingsDir } from './recordings';
 
@@ -46,7 +46,7 @@ console.log(`
 
 const expo = spawn(
   process.execPath,
-  [EXPO_CLI, 'start', '--port', String(webPort), ...process.argv.slice(2)],
+  [...DEV_SERVER_NODE_OPTIONS, EXPO_CLI, 'start', '--port', String(webPort), ...process.argv.slice(2)],
   {
     cwd: EXPO_ROOT,
     stdio: 'inherit',
