@@ -2,11 +2,10 @@ import { cp, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { PROJECT_ROOT } from '../data-dir';
-import { exportWeb } from './export-web';
 import { precompress } from './precompress';
 
 /** One file that needs no `node_modules`. */
-async function bundleServer(outDir: string): Promise<void> {
+export async function bundleServer(outDir: string): Promise<void> {
   await build({
     absWorkingDir: PROJECT_ROOT,
     entryPoints: ['server/main.ts'],
@@ -23,12 +22,9 @@ async function bundleServer(outDir: string): Promise<void> {
   await writeFile(join(outDir, 'package.json'), '{ "private": true, "type": "module" }\n');
 }
 
-/** Writes the proxy, the web app and the geography that it serves. */
-export async function buildDist(outDir: string, geoDir: string): Promise<void> {
-  const [web, geo] = [join(outDir, 'web'), join(outDir, 'geo')];
-  await Promise.all([
-    bundleServer(outDir),
-    exportWeb(web).then(() => precompress(web, 11)),
-    cp(geoDir, geo, { recursive: true }).then(() => precompress(geo, 9)),
-  ]);
+/** Adds the proxy and its geography to a folder that holds the web app in `web/`. */
+export async function packageServer(outDir: string, geoDir: string): Promise<void> {
+  const geo = join(outDir, 'geo');
+  await cp(geoDir, geo, { recursive: true });
+  await Promise.all([bundleServer(outDir), precompress(join(outDir, 'web'), 11), precompress(geo, 9)]);
 }
