@@ -25,6 +25,7 @@ export const filterMessages = defineMessages({
     zones: 'City planning zone',
     road: 'Front road',
     roadWidthMin: 'Minimum width',
+    roadAtLeast: (metres: number) => `Road ${metres} m+`,
     marketOnly: 'Leave out auctions and related-party sales',
     category: 'Price source',
     categoryHelp:
@@ -62,6 +63,7 @@ export const filterMessages = defineMessages({
     zones: '用途地域',
     road: '前面道路',
     roadWidthMin: '幅員の下限',
+    roadAtLeast: (metres) => `道路${metres}m以上`,
     marketOnly: '競売・関係者間の取引を除く',
     category: '価格情報の区分',
     categoryHelp:
