@@ -1,4 +1,3 @@
-import { group } from 'd3-array';
 import { feature } from 'topojson-client';
 import { createGeography } from '@/geography/create-geography';
 import {
@@ -10,7 +9,6 @@ import {
   type MunicipalityEntry,
 } from '@/geography/file-formats';
 import { boundsOf, innermostPoint } from '@/geography/shapes';
-import { isFormerWard } from '@/geography/ward-changes';
 import { drawPieces } from './draw-pieces';
 import { folderReader } from './folder-reader';
 import { readSourceMunicipalities } from './municipalities';

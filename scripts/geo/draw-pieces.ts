@@ -9,7 +9,7 @@ import type { Survey } from './survey';
  * The source was thinned one municipality at a time, which left slivers along their borders. A gap's area
  * counts for less the thinner it is, so this closes those and keeps lakes open.
  */
-const CLEAN = 'gap-fill-area=30000m2 sliver-control=1';
+const CLEAN = 'gap-fill-area=0.15km2 sliver-control=1';
 /** How far a border may move, in metres: 4 round a city block, up to 24 between mountain villages. */
 const TOLERANCE = 'Math.min(24, Math.max(4, 2 * Math.round(Math.sqrt(this.area) / 150)))';
 const WATER = -1;

@@ -18,6 +18,8 @@ const COMMON_ENDING = /^(.?[町区村台丘]|.?ケ丘|新田|団地|\d+.?|.)$/;
 
 /** How a census name is related to a town's name that it differs from. Both are folded. */
 export function kinship(areaName: string, townName: string): Kinship | undefined {
+  // Every kind shares one of the town's last two characters, and few pairs do.
+  if (!areaName.includes(townName.slice(-1)) && !areaName.includes(townName.slice(-2, -1))) return undefined;
   const area = withoutOaza(areaName);
   const town = withoutOaza(townName);
   if (!area || !town) return undefined;

@@ -5,6 +5,7 @@ const KANJI_DIGITS = '〇一二三四五六七八九';
 export const NUMBER =
   '(?:[0-9０-９]+|[一二三四五六七八九]〇|[二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])';
 const CHOME = new RegExp(`${NUMBER}丁目[東西南北]?$`);
+const VARIANT_OR_SEPARATOR = new RegExp(`[${[...COMMON_FORMS.keys()].join('')}\\s・,、]`, 'gu');
 const OAZA = /大字|小字|字/g;
 
 /** A town's name as MLIT gives it: without its 丁目. One that is only a 丁目 stays whole. */
@@ -29,10 +30,10 @@ const digitOf = (kanji: string) => String(KANJI_DIGITS.indexOf(kanji));
  * (十一, 一一, １１), old kanji (鷄, 鶏) and linking kana (ヶ, ケ, が).
  */
 export function foldName(name: string): string {
-  let folded = '';
-  for (const character of name.normalize('NFKC').replace(/[\s・,、]/g, '')) {
-    folded += COMMON_FORMS.get(character) ?? character;
-  }
+  const folded = name
+    .normalize('NFKC')
+    .replace(VARIANT_OR_SEPARATOR, (found) => COMMON_FORMS.get(found) ?? '');
+  if (!/[〇一二三四五六七八九十]/.test(folded)) return folded;
   return folded
     .replace(/([二三四五六七八九])?十([一二三四五六七八九])?/g, (_, tens = '一', ones = '〇') => tens + ones)
     .replace(/[〇一二三四五六七八九]/g, digitOf);

@@ -1,5 +1,6 @@
+import type { MultiPolygon } from 'geojson';
 import { isDistrictName, looseName } from './district-name';
-import type { MunicipalityFile } from './file-formats';
+import type { LngLat, MunicipalityFile } from './file-formats';
 import { createClaimFinder } from './find-claim';
 import { CLAIM_KINDS, type Claim } from './name-index';
 import { outlineOf } from './pieces';
@@ -20,6 +21,8 @@ export function createDistrictMatcher(
   file: MunicipalityFile,
 ): (names: readonly string[]) => District[] {
   const findClaim = createClaimFinder(file);
+  // Merging is most of the work, and the next search here will want the same outlines.
+  const grounds = new Map<string, { outline: MultiPolygon; pin: LngLat }>();
 
   /** The distinct places that the names stand for, each with its spellings among them. */
   function placesOf(names: readonly string[]) {
@@ -33,10 +36,21 @@ export function createDistrictMatcher(
     return [...places.values()].sort((a, b) => byPrecedence(a.claim, b.claim));
   }
 
+  function groundOf(pieces: number[], knownPin: LngLat | undefined) {
+    const id = pieces.join();
+    if (!grounds.has(id)) {
+      const outline = outlineOf(file.topology, pieces);
+      grounds.set(id, { outline, pin: knownPin ?? innermostPoint(outline.coordinates) });
+    }
+    return grounds.get(id)!;
+  }
+
   function toDistrict(claim: Claim, name: string, pieces: number[]): District {
-    const outline = pieces.length > 0 ? outlineOf(file.topology, pieces) : null;
     const isWhole = pieces.length === claim.pieces?.length;
-    const pin = outline ? (isWhole && claim.pin) || innermostPoint(outline.coordinates) : claim.point;
+    const { outline, pin } =
+      pieces.length > 0
+        ? groundOf(pieces, isWhole ? claim.pin : undefined)
+        : { outline: null, pin: claim.point };
     return {
       key: `${code}/${claim.name}`,
       municipalityCode: code,
