@@ -1,5 +1,6 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import type { LatLng } from '@/geography/types';
 import { useMessages } from '@/i18n/language';
 import { mapMessages } from '@/i18n/messages/map';
@@ -13,22 +14,30 @@ const NEIGHBOURHOOD_ZOOM = 14;
 /** Also centres the opening view on the device, unless a view has been chosen by the time it is found. */
 export function LocationButton() {
   const t = useMessages(mapMessages);
-  const { isAllowed, askPermission, locate } = useLocationStore((state) => state);
+  const { isAllowed, checkPermission, locate } = useLocationStore((state) => state);
   const moveTo = useCameraStore((state) => state.moveTo);
   const isChosen = useCameraStore((state) => state.isChosen);
+  const [isLocating, setLocating] = useState(false);
 
   const openAt = useEffectEvent((position: LatLng) => {
     if (!isChosen) moveTo({ ...position, zoom: NEIGHBOURHOOD_ZOOM }, { animated: false });
   });
   useEffect(() => {
-    void askPermission().then(async (isGranted) => {
-      const found = isGranted && (await locate());
+    void checkPermission(true).then(async (isGranted) => {
+      const found = isGranted && (await locate('launch'));
       if (typeof found === 'object') openAt(found);
     });
-  }, [askPermission, locate]);
+    // The permission may have been changed in the system's settings meanwhile.
+    const returns = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void checkPermission(false);
+    });
+    return () => returns.remove();
+  }, [checkPermission, locate]);
 
   async function goToDevice() {
-    const found = await locate();
+    setLocating(true);
+    const found = await locate('press');
+    setLocating(false);
     if (typeof found === 'string') showToast(t[found]);
     else moveTo({ ...found, zoom: NEIGHBOURHOOD_ZOOM });
   }
@@ -38,7 +47,8 @@ export function LocationButton() {
     <IconButton
       kind="floating"
       icon={Navigation}
-      tone="accent"
+      tone={isLocating ? 'secondary' : 'accent'}
+      aria-busy={isLocating}
       label={t.myLocation}
       onPress={goToDevice}
       testID="my-location"

@@ -1,69 +1,62 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Marker, Polygon, UrlTile, type Region } from 'react-native-maps';
-import type { Camera, LatLng } from '@/geography/types';
-import { boundsOf, cameraFitting, type Size } from '@/geography/viewport';
-import { useTheme } from '@/ui/theme';
-import { FILL_OPACITY, LINE_WIDTH, type MapCanvasProps } from './map-canvas-props';
-import { PinFace } from './pin-face';
+import MapView, { UrlTile, type MapPressEvent, type MarkerPressEvent } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_ZOOM } from '@/geography/viewport';
+import type { MapCanvasProps } from './map-canvas-props';
+import { mapOptions } from './native/map-options';
+import { MapShapes } from './native/map-shapes';
+import { PinMarker } from './native/pin-marker';
+import { useNativeCamera } from './native/use-native-camera';
 
-const toCoordinate = ({ lat, lng }: LatLng) => ({ latitude: lat, longitude: lng });
-const toRing = (ring: number[][]) => ring.map(([lng, lat]) => ({ latitude: lat!, longitude: lng! }));
-
-function regionOf(camera: Camera, size: Size): Region {
-  const [west, south, east, north] = boundsOf({ camera, size });
-  return { ...toCoordinate(camera), latitudeDelta: north - south, longitudeDelta: east - west };
-}
+/** Apple's map reports a press on a pin as one on the ground too, once it has ruled out a double tap. */
+const ECHO_MS = 800;
 
 export function MapCanvas(props: MapCanvasProps) {
-  const { districts, fills, pins, move, tileUrl, labelOf, onSettled, onGroundPress, onPinPress } = props;
-  const theme = useTheme();
-  const map = useRef<MapView>(null);
-  const [size] = useState<Size>(useWindowDimensions());
-  useEffect(
-    () => map.current?.animateToRegion(regionOf(move.camera, size), move.animated ? 400 : 0),
-    [move, size],
-  );
+  const { districts, fills, borders, selected, pins, labelOf, onGroundPress, onPinPress } = props;
+  const { map, viewport, cameraProps } = useNativeCamera(props);
+  const { height, fontScale } = useWindowDimensions();
+  const pinPressedAt = useRef(-Infinity);
+
+  function pressPin({ nativeEvent: { id }, timeStamp }: MarkerPressEvent) {
+    pinPressedAt.current = timeStamp;
+    const pin = pins.find(({ key }) => key === id);
+    if (pin) onPinPress(pin);
+  }
+
+  function pressGround({ nativeEvent: { coordinate }, timeStamp }: MapPressEvent) {
+    if (timeStamp - pinPressedAt.current > ECHO_MS)
+      onGroundPress({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
 
   return (
     <MapView
       ref={map}
+      testID="map"
       style={StyleSheet.absoluteFill}
-      initialRegion={regionOf(move.camera, size)}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onGroundPress({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
-      onRegionChangeComplete={({ latitude: lat, longitude: lng, longitudeDelta }, { isGesture }) => {
-        const { zoom } = cameraFitting([lng, lat, lng + longitudeDelta, lat], size);
-        onSettled({ camera: { lat, lng, zoom }, size }, isGesture ?? true);
-      }}
+      {...mapOptions(height, useSafeAreaInsets().bottom)}
+      {...cameraProps}
+      showsUserLocation={props.devicePosition !== null}
+      onMarkerPress={pressPin}
+      onPress={pressGround}
     >
-      <UrlTile urlTemplate={tileUrl} shouldReplaceMapContent />
-      {districts.flatMap(({ key, outline }) =>
-        outline.coordinates.map(([outer = [], ...holes], part) => (
-          <Polygon
-            key={`${key}/${part}`}
-            coordinates={toRing(outer)}
-            holes={holes.map(toRing)}
-            fillColor={fills.get(key)?.replace(/rgb\((.*)\)/, `rgba($1, ${FILL_OPACITY})`) ?? 'transparent'}
-            strokeColor={theme.mapDistrictLine}
-            strokeWidth={LINE_WIDTH.district}
-          />
-        )),
-      )}
+      <UrlTile urlTemplate={props.tileUrl} maximumNativeZ={MAX_ZOOM} zIndex={-1} shouldReplaceMapContent />
+      <MapShapes
+        districts={districts}
+        fills={fills}
+        borders={borders}
+        selected={selected}
+        viewport={useDeferredValue(viewport)}
+      />
       {pins.map((pin) => (
-        <Marker
-          key={pin.key}
-          testID="pin"
-          accessibilityLabel={labelOf(pin)}
-          coordinate={toCoordinate(pin.position)}
-          tracksViewChanges={false}
-          onPress={() => onPinPress(pin)}
-        >
-          <PinFace count={pin.count} isMerged={pin.members.length > 1} />
-        </Marker>
+        <PinMarker
+          key={[pin.key, pin.count, pin.members.length, fontScale].join()}
+          id={pin.key}
+          position={pin.position}
+          count={pin.count}
+          isMerged={pin.members.length > 1}
+          label={labelOf(pin)}
+        />
       ))}
     </MapView>
   );

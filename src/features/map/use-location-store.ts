@@ -4,39 +4,51 @@ import { defineStore } from '@/features/app-state/define-store';
 import type { LatLng } from '@/geography/types';
 
 const FIX_TIMEOUT_MS = 12_000;
+/** Milliseconds and metres. */
+const RECENT_FIX = { maxAge: 120_000, requiredAccuracy: 500 };
 /** About a kilometre. */
 const NEAR_DEGREES = 0.01;
 /** How far from any municipality a position still counts as in Japan: a bridge, a ferry, new land. */
 const COAST_DEGREES = 0.03;
 
 export type LocationFailure = 'locationUnavailable' | 'outsideCoverage';
+type Occasion = 'launch' | 'press';
 
 interface LocationState {
   isAllowed: boolean;
   /** Held in memory only: never stored, sent or put in the address. */
   position: LatLng | null;
-  /** Asks only if the person has not yet answered. */
-  askPermission: () => Promise<boolean>;
-  locate: () => Promise<LatLng | LocationFailure>;
+  /** With `mayAsk`, puts the question to the person if the system still allows it. */
+  checkPermission: (mayAsk: boolean) => Promise<boolean>;
+  locate: (occasion: Occasion) => Promise<LatLng | LocationFailure>;
 }
 
-async function isGranted(): Promise<boolean> {
-  const known = await Location.getForegroundPermissionsAsync();
-  if (known.status !== Location.PermissionStatus.UNDETERMINED) return known.granted;
-  return (await Location.requestForegroundPermissionsAsync()).granted;
+// Android reports a lapsed "Only this time" as a refusal that may be asked again.
+async function isGranted(mayAsk: boolean): Promise<boolean> {
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  return granted || (mayAsk && canAskAgain && (await Location.requestForegroundPermissionsAsync()).granted);
+}
+
+/** At launch a recent fix will do, and Android must not nag to have location switched on. */
+async function findFix(occasion: Occasion): Promise<Location.LocationObject> {
+  const recent = occasion === 'launch' ? await Location.getLastKnownPositionAsync(RECENT_FIX) : null;
+  const mayShowUserSettingsDialog = occasion === 'press';
+  return (
+    recent ??
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog })
+  );
 }
 
 export const useLocationStore = defineStore<LocationState>(({ geography }) => (set) => ({
   isAllowed: false,
   position: null,
-  async askPermission() {
-    const isAllowed = await isGranted().catch(() => false);
+  async checkPermission(mayAsk) {
+    const isAllowed = await isGranted(mayAsk).catch(() => false);
     set({ isAllowed });
     return isAllowed;
   },
-  async locate() {
-    const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
-    const fix = await pTimeout(request, { milliseconds: FIX_TIMEOUT_MS }).catch(() => null);
+  async locate(occasion) {
+    const fix = await pTimeout(findFix(occasion), { milliseconds: FIX_TIMEOUT_MS }).catch(() => null);
     if (!fix) return 'locationUnavailable';
     const { latitude: lat, longitude: lng } = fix.coords;
     const around = [
