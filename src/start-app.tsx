@@ -18,5 +18,6 @@ export const inputsFromProxy = (proxyUrl: string): AppInputs => ({
 });
 
 export function startApp(inputs: AppInputs): void {
-  registerRootComponent(() => <AppRoot inputs={inputs} />);
+  const routes = require.context('./app');
+  registerRootComponent(() => <AppRoot inputs={inputs} routes={routes} />);
 }

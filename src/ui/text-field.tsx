@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { radius, themedStyles, TOUCH_SIZE, typeScale, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends TextInputProps {
   /** Shown above the field, and read by screen readers unless `aria-label` says more. */
@@ -26,6 +27,8 @@ export function TextField({ label, unit, error, hint, ...input }: TextFieldProps
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={useTheme().secondary}
+          // On iOS this also gives a number pad, which has no such key, a Done button.
+          enterKeyHint={input.multiline ? undefined : 'done'}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -48,6 +51,7 @@ export function TextField({ label, unit, error, hint, ...input }: TextFieldProps
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="caption" tone="danger">

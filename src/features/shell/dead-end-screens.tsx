@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { PropsWithChildren } from 'react';
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { Button } from '@/ui/button';
@@ -21,12 +22,22 @@ export function NotFoundScreen() {
   );
 }
 
-export function ErrorScreen({ retry }: ErrorBoundaryProps) {
+/** Stands in for one screen. The others, and the way to them, are unharmed. */
+export function CrashedScreen(props: ErrorBoundaryProps) {
+  return (
+    <ErrorScreen {...props}>
+      <Button label={useMessages(commonMessages).toMap} onPress={returnToMap} />
+    </ErrorScreen>
+  );
+}
+
+export function ErrorScreen({ retry, children }: PropsWithChildren<ErrorBoundaryProps>) {
   const common = useMessages(commonMessages);
   return (
     <Column fill style={{ justifyContent: 'center', backgroundColor: useTheme().sheet }}>
       <EmptyState icon={TriangleAlert} title={common.crashed} help={common.crashedHelp}>
         <Button kind="primary" label={common.retry} onPress={retry} />
+        {children}
       </EmptyState>
     </Column>
   );

@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Origin } from '@/domain/mlit-row';
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
@@ -12,6 +11,7 @@ import { Column, layout, Row } from '@/ui/layout';
 import { SECTION_GAP } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { PAGE_MARGIN, themedStyles } from '@/ui/theme';
+import { ClearArea } from './clear-area';
 import { goBack, returnToMap } from './navigation';
 import { SampleBadge } from './sample-badge';
 import { useFocusOnArrival } from './use-focus-on-arrival';
@@ -43,7 +43,7 @@ export function Screen({ title, subtitle, actions, footer, origin, children }: S
   const styles = useStyles();
   const isOverAnother = useIsOverAnother();
   return (
-    <SafeAreaView style={styles.screen}>
+    <ClearArea>
       <Row gap={0} style={[styles.header, isOverAnother && styles.headerWithBack]}>
         {isOverAnother && (
           <IconButton icon={ChevronLeft} label={common.back} onPress={goBack} testID="back" />
@@ -66,15 +66,19 @@ export function Screen({ title, subtitle, actions, footer, origin, children }: S
       </Row>
       <Column fill>{children}</Column>
       {footer && <View style={styles.footer}>{footer}</View>}
-    </SafeAreaView>
+    </ClearArea>
   );
 }
 
 /** For the scroll view or list that fills a screen. */
 export const pageProps = {
+  testID: 'page',
   contentContainerStyle: { padding: PAGE_MARGIN, paddingTop: 4, paddingBottom: 32 },
   keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'interactive',
   automaticallyAdjustKeyboardInsets: true,
+  // Without it, a sheet on Android takes every drag for itself.
+  nestedScrollEnabled: true,
 } as const;
 
 export function Page({ children }: { children: ReactNode }) {
@@ -86,7 +90,6 @@ export function Page({ children }: { children: ReactNode }) {
 }
 
 const useStyles = themedStyles((theme) => ({
-  screen: { flex: 1, backgroundColor: theme.sheet },
   header: { paddingLeft: PAGE_MARGIN, paddingRight: 6, paddingTop: 14, paddingBottom: 10 },
   headerWithBack: { paddingLeft: 2 },
   titles: { outlineWidth: 0, outlineStyle: 'solid' },

@@ -1,0 +1,1 @@
+export { receiveLink as redirectSystemPath } from '@/features/shell/receive-link';
