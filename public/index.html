@@ -11,6 +11,12 @@
       name="description"
       content="What property really sold for, anywhere in Japan. 全国の不動産取引価格を地図で。"
     />
+    <meta name="theme-color" content="#F5F5F2" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#151618" media="(prefers-color-scheme: dark)" />
+    <link rel="icon" href="/icon-192.png" sizes="192x192" />
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
