@@ -36,6 +36,42 @@ const layerRules = LAYERS.flatMap((folders, level) =>
   }),
 );
 
+/** The globals of browsers and of Node that React Native and Expo provide too. */
+const ON_PHONES = `AbortController AbortSignal URL URLSearchParams cancelAnimationFrame cancelIdleCallback
+  clearInterval clearTimeout console fetch performance process queueMicrotask requestAnimationFrame
+  requestIdleCallback require setInterval setTimeout structuredClone`.split(/\s+/);
+
+const message = 'Phones run Hermes, which may lack this. Code for browsers alone goes in a .web file.';
+const missing = (object, properties) =>
+  properties.map((property) => ({ ...(object && { object }), property, message }));
+
+const hermesRules = {
+  files: ['src/**'],
+  ignores: ['**/*.test.*', '**/*.web.*', '**/web/**'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...Object.keys({ ...globals.browser, ...globals.node })
+        .filter((name) => !ON_PHONES.includes(name))
+        .map((name) => ({ name, message })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...missing(null, ['toSorted']),
+      ...missing('Array', ['fromAsync']),
+      ...['Object', 'Map'].flatMap((object) => missing(object, ['groupBy'])),
+      ...missing('Intl', [
+        'DisplayNames',
+        'ListFormat',
+        'Locale',
+        'PluralRules',
+        'RelativeTimeFormat',
+        'Segmenter',
+      ]),
+    ],
+  },
+};
+
 export default defineConfig(
   globalIgnores(['**/.expo', '.cache', 'android', 'data', 'dist', 'generated', 'ios', 'test-results']),
   js.configs.recommended,
@@ -51,5 +87,6 @@ export default defineConfig(
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['src/*'], [NOT_SHIPPED, NOT_IN_THE_APP]),
   layerRules,
+  hermesRules,
   restrictImports(['server/**', 'scripts/**'], [NOT_SHIPPED, NOT_PURE]),
 );
