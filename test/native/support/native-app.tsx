@@ -29,7 +29,7 @@ export const labelOf = (element: TestInstance): string =>
 const withScreen = ({ message }: Error) =>
   new Error(`${message}\nOn screen: ${screens().slice(-1).map(textIn).join().replaceAll('\n', ' | ')}`);
 const eventually = <T,>(check: () => T | Promise<T>) =>
-  waitFor(async () => check(), { timeout: 30_000, interval: 10, onTimeout: withScreen });
+  waitFor(async () => check(), { timeout: 30_000, interval: 25, onTimeout: withScreen });
 
 const find = (name: string, matches: (element: TestInstance) => boolean) =>
   eventually(() => findAll(matches)[0] ?? assert.fail(`${name} is not shown`));

@@ -12,6 +12,8 @@ import { phone as mockPhone, newPhone } from './phone';
 
 jest.mock('expo-sqlite', () => ({}));
 
+jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => void mockPhone.sharedFiles.push(uri) }));
+
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: mockPhone.language }] }));
 
 jest.mock('expo-location', () => {
@@ -45,8 +47,8 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   dispatchCommand: (_view, name, values) => mockPhone.events.emit('command', name, values),
 }));
 
-// Node has these, and Hermes does not.
-delete globalThis.crypto;
+// Node has these, and a phone cannot be counted on to.
+for (const name of ['crypto', 'BroadcastChannel', 'FinalizationRegistry']) delete globalThis[name];
 for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
   delete Intl[name];
 

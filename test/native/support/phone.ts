@@ -11,6 +11,7 @@ export function newPhone() {
     isOnline: true,
     hasTiles: true,
     requests: [] as string[],
+    sharedFiles: [] as string[],
     permission: { granted: false, canAskAgain: true },
     /** What the person answers when asked for their location. */
     allowsLocation: false,
