@@ -15,6 +15,7 @@ import { Loading } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { publishedPeriodOf } from './published-period';
 import { SaleRow } from './transaction-row';
 import { rowOfId } from './use-transaction';
 
@@ -43,7 +44,7 @@ export function SimilarSales({ transaction }: { transaction: Transaction }) {
       <LoadNotice load={load} />
       {!history && load.pendingCount > 0 && <Loading />}
       {history && rows?.length ? (
-        <SimilarRows sales={history.sales} rows={rows} period={period} />
+        <SimilarRows sales={history.sales} rows={rows} period={publishedPeriodOf(history)} />
       ) : (
         load.isComplete && <Notice title={rows ? t.noneSimilar : t.notInRecords} />
       )}

@@ -5,7 +5,7 @@ import { useMessages } from '@/i18n/language';
 import { exportMessages } from '@/i18n/messages/export';
 import { showToast } from '@/ui/toast';
 import type { Column } from './csv-columns';
-import { deliverCsv } from './deliver-csv';
+import { createCsvFile } from './csv-file';
 import { writeCsv } from './write-csv';
 
 export interface CsvTable<Row> {
@@ -37,12 +37,16 @@ export function useCsvExport() {
 
   async function start<Row>({ nameParts, columns, rows, rowCount, isPartial }: CsvTable<Row>) {
     const { signal } = (running.current = new AbortController());
-    const showProgress = (rowsDone: number) => setPercent(Math.floor((100 * rowsDone) / rowCount));
     track('export');
     setPercent(0);
     try {
-      const pieces = await runInSlices(writeCsv(columns, rows, showProgress), signal);
-      await deliverCsv(fileNameOf(isPartial ? [...nameParts, t.partialName] : nameParts), pieces);
+      const file = createCsvFile(fileNameOf(isPartial ? [...nameParts, t.partialName] : nameParts));
+      const writing = writeCsv(columns, rows, (text, rowsDone) => {
+        file.append(text);
+        setPercent(Math.floor((100 * rowsDone) / rowCount));
+      });
+      await runInSlices(writing, signal);
+      await file.deliver();
       showToast((isPartial ? t.exportedPart : t.exported)(rowCount));
     } catch {
       if (!signal.aborted) showToast(t.failed);

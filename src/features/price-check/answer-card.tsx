@@ -6,6 +6,7 @@ import { useFormat } from '@/i18n/format';
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { answerMessages } from '@/i18n/messages/price-check';
+import { resultMessages } from '@/i18n/messages/results';
 import { Button } from '@/ui/button';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { Card } from '@/ui/card';
@@ -26,6 +27,7 @@ interface AnswerCardProps {
 export function AnswerCard({ check: { draft, question, errors }, state, saved }: AnswerCardProps) {
   const [t, common, format] = [useMessages(answerMessages), useMessages(commonMessages), useFormat()];
   const { outcome, load, municipality, retry } = state;
+  const { unpublished } = useMessages(resultMessages);
   const names = useFieldNames(draft.type);
   const listOf = (fields: readonly string[]) =>
     format.list(fields.map((name) => names[name as keyof typeof names]));
@@ -69,6 +71,8 @@ export function AnswerCard({ check: { draft, question, errors }, state, saved }:
       </NoEstimate>
     );
   if (!outcome) return <Loading />;
+  if (outcome.history.quarters.every((quarter) => quarter.state === 'unpublished'))
+    return <NoEstimate reason={unpublished} />;
 
   function explain(reason: RefusalReason): string {
     switch (reason.cause) {

@@ -3,6 +3,7 @@ import type { PriceAnswer } from '@/domain/estimate/price-answer';
 import { runInSlices } from '@/domain/estimate/steps';
 import type { PriceQuestion } from '@/domain/price-question';
 import type { Period } from '@/domain/quarter';
+import { publishedPeriodOf } from '@/features/detail/published-period';
 import type { MunicipalitySales } from '@/features/sales/municipality-sales';
 import type { District, Geography } from '@/geography/types';
 import { findDistrict } from './find-district';
@@ -22,10 +23,12 @@ const estimators = new WeakMap<MunicipalitySales, Estimator>();
 /** Works between frames, and rejects once `signal` is aborted. */
 export async function answerQuestion(
   geography: Geography,
-  { question, history, period }: Pick<Outcome, 'question' | 'history' | 'period'>,
+  history: MunicipalitySales,
+  question: PriceQuestion,
   signal?: AbortSignal,
 ): Promise<Outcome> {
   const { sales, districtsByName } = history;
+  const period = publishedPeriodOf(history);
   const district = await findDistrict(geography, history, question.district);
   const outcome = { question, history, period, district };
   if (district.placement === 'municipality' && !districtsByName.includes(district))

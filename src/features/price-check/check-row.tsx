@@ -26,7 +26,7 @@ export function CheckRow({ check: { question, municipality, estimate } }: { chec
       onPress={() => router.push(checkHref(question))}
       text={{
         price: estimate ? `${t.estimate} ${format.yenShort(estimate.price)}` : t.noEstimate,
-        aside: askingPriceYen === null ? null : t.askingMark(format.yenShort(askingPriceYen, 5)),
+        aside: askingPriceYen === null ? null : t.askingMark(askingPriceYen),
         landArea: area(landAreaSqm),
         floorArea: area(floorAreaSqm),
         floorPlan: floorPlan === 'other' ? null : floorPlan,

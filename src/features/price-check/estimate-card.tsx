@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Estimate } from '@/domain/estimate/price-answer';
+import { placeAsking, type Estimate } from '@/domain/estimate/price-answer';
 import type { PriceQuestion } from '@/domain/price-question';
 import { UNIT_METRIC } from '@/domain/statistics';
 import { SQM_PER_UNIT } from '@/domain/unit-price';
@@ -76,9 +76,9 @@ export function EstimateCard({ question, estimate, children }: EstimateCardProps
 function Verdict({ priceYen, range, askingYen }: PriceCurveProps) {
   const [t, format] = [useMessages(answerMessages), useFormat()];
   function sentenceFor(yen: number) {
-    const position = yen < range.low ? 'below' : yen > range.high ? 'above' : 'within';
+    const { position, overEstimate } = placeAsking(yen, priceYen, range)!;
     // Nothing with a price is 100% below another.
-    const percent = Math.max(-99, Math.round((yen / priceYen - 1) * 100));
+    const percent = Math.max(-99, Math.round(overEstimate * 100));
     return t.verdict[position](t.difference(format.number(Math.abs(percent)), Math.sign(percent)));
   }
   return (

@@ -13,6 +13,7 @@ import { radius, themedStyles, useTheme } from '@/ui/theme';
 
 /** In standard deviations: where an 80% range ends, and where the picture does. */
 const [RANGE_END, PICTURE_END] = [1.2816, 3];
+const MARKS = [-RANGE_END, 0, RANGE_END];
 /** In points. */
 const [HEIGHT, TOP, DOT_RADIUS, TICK_WIDTH] = [76, 10, 6, 80];
 const BASE = HEIGHT - DOT_RADIUS - 1;
@@ -32,12 +33,10 @@ export function PriceCurve({ priceYen, range: { low, high }, askingYen }: PriceC
   const x = scaleLinear([-PICTURE_END, PICTURE_END], [DOT_RADIUS + 1, width - DOT_RADIUS - 1]).clamp(true);
   const hill = area<number>(x, BASE, (deviation) => BASE - (BASE - TOP) * Math.exp(-(deviation ** 2) / 2));
   const hillTo = (end: number) => hill(steps(-30, 31).map((step) => (step * end) / 30))!;
-  const [marks, deviations] = [
-    [low, priceYen, high],
-    [-RANGE_END, 0, RANGE_END],
-  ];
-  const asking = askingYen && deviationOf(askingYen, marks, deviations);
-  const flag = askingYen && t.askingMark(format.yenShort(askingYen, 5));
+  // Rounding can bring an end of the range onto the estimate, which a scale cannot take.
+  const deviationOf = scaleLog([Math.min(low, priceYen - 1), priceYen, Math.max(high, priceYen + 1)], MARKS);
+  const asking = askingYen && deviationOf(askingYen);
+  const flag = askingYen && t.askingMark(askingYen);
   const description = [
     `${t.estimate} ${format.yenShort(priceYen)}`,
     `${t.range} ${format.range(format.yenShort(low), format.yenShort(high))}`,
@@ -102,13 +101,13 @@ export function PriceCurve({ priceYen, range: { low, high }, askingYen }: PriceC
         )}
       </Svg>
       <View style={styles.tickRow}>
-        {marks.map((yen, index) => (
+        {[low, priceYen, high].map((yen, index) => (
           <Text
             key={index}
             variant="caption"
             tone="secondary"
             allowFontScaling={false}
-            style={[styles.tick, { left: x(deviations[index]!) - TICK_WIDTH / 2 }]}
+            style={[styles.tick, { left: x(MARKS[index]!) - TICK_WIDTH / 2 }]}
           >
             {format.yenTick(yen)}
           </Text>
@@ -116,11 +115,6 @@ export function PriceCurve({ priceYen, range: { low, high }, askingYen }: PriceC
       </View>
     </View>
   );
-}
-
-function deviationOf(yen: number, [low, middle, high]: number[], deviations: number[]): number {
-  // Rounding can bring an end of the range onto the estimate, which a scale cannot take.
-  return scaleLog([Math.min(low!, middle! - 1), middle!, Math.max(high!, middle! + 1)], deviations)(yen);
 }
 
 const useStyles = themedStyles((theme) => ({

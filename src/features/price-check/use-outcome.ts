@@ -29,9 +29,7 @@ export function useOutcome({ draft, question: asked, isRetyping }: CheckFormStat
   const { data, isPlaceholderData, isError, refetch } = useQuery({
     queryKey: ['price-check', question, history?.sales.scope, history?.quarters, history?.sales.rowCount],
     queryFn:
-      question && history && period
-        ? ({ signal }) => answerQuestion(geography, { question, history, period }, signal)
-        : skipToken,
+      question && history ? ({ signal }) => answerQuestion(geography, history, question, signal) : skipToken,
     placeholderData: keepPreviousData,
   });
 

@@ -1,4 +1,5 @@
 import type { Oddity } from '@/domain/estimate/price-answer';
+import { formats } from '../format';
 import { defineMessages } from '../language';
 import { commonMessages } from './common';
 
@@ -100,7 +101,7 @@ export const answerMessages = defineMessages({
     range: '80% range',
     rangeHelp: 'Four in five such properties sell within the range.',
     about: (price: string) => `about ${price}`,
-    askingMark: (price: string) => `Asking ${price}`,
+    askingMark: (yen: number) => `Asking ${formats.en.yenShort(yen, 5)}`,
     seeAnswer: 'See the answer',
     difference: (percent: string, sign: number) =>
       sign === 0 ? 'matches the estimate' : `is ${percent}% ${sign > 0 ? 'above' : 'below'} the estimate`,
@@ -151,13 +152,13 @@ export const answerMessages = defineMessages({
   ja: {
     waiting: '推定価格はここに表示されます',
     stillNeeded: (fields) => `${fields}を入力してください。`,
-    mend: (fields) => `${fields}の入力内容を確認してください。`,
+    mend: (fields) => `${fields}を確認してください。`,
     estimate: '推定価格',
     estimateAsOf: (quarter) => `推定価格（${quarter}時点）`,
     range: '相場の範囲（80%）',
     rangeHelp: '同じ条件の物件の約8割が、相場の範囲内で取引されます。',
     about: (price) => `約${price}`,
-    askingMark: (price) => `売出 ${price}`,
+    askingMark: (yen) => `売出 ${formats.ja.yen(yen)}`,
     seeAnswer: '結果を見る',
     difference: (percent, sign) =>
       sign === 0 ? '推定価格とほぼ同じで' : `推定価格より${percent}%${sign > 0 ? '高く' : '安く'}`,
