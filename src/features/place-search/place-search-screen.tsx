@@ -1,6 +1,9 @@
+import { useServices } from '@/features/app-state/services';
 import { useAnalytics } from '@/features/app-state/use-analytics';
+import { isTooWide } from '@/features/map/searchable-view';
 import { useCameraStore } from '@/features/map/use-camera-store';
 import { useMapActions } from '@/features/map/use-map-actions';
+import { useSearchStore } from '@/features/map/use-search-store';
 import { returnToMap } from '@/features/shell/navigation';
 import { Page, Screen } from '@/features/shell/screen';
 import type { Place } from '@/geography/places/place';
@@ -14,13 +17,21 @@ const CLEAR = { width: 0.92, height: 0.65 };
 export function PlaceSearchScreen() {
   const { findPlace } = useMessages(mapMessages);
   const { camera, size } = useCameraStore((state) => state.viewport);
-  const { moveAndSearch } = useMapActions();
+  const moveTo = useCameraStore((state) => state.moveTo);
+  const searchCodes = useSearchStore((state) => state.searchCodes);
+  const { search } = useMapActions();
+  const { geography } = useServices();
   const track = useAnalytics();
 
-  function goTo(place: Place) {
+  async function goTo({ camera, municipalityCode }: Place) {
     track('place-search');
-    void moveAndSearch(place.camera);
+    const viewport = moveTo(camera);
     returnToMap();
+    // The view of one city ward can meet too many others, and then that ward is searched alone.
+    // If the outlines cannot be read, `search` reports it.
+    const isAlone = municipalityCode && (await isTooWide(geography, viewport).catch(() => false));
+    if (isAlone) searchCodes([municipalityCode]);
+    else await search(viewport);
   }
 
   const mapSize = { width: size.width * CLEAR.width, height: size.height * CLEAR.height };

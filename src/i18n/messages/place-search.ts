@@ -20,7 +20,7 @@ export const placeSearchMessages = defineMessages({
   ja: {
     field: '地名・駅名・住所',
     example: '例：練馬、ねりま、Nerima',
-    start: '地名を入力するか、住所を貼り付けてください',
+    start: '地名を入力、または住所を貼り付け',
     startHelp: '漢字・かな・ローマ字で探せます。同じ名前の場所は、市区町村名を付けると絞り込めます。',
     found: (count) => `候補${count}件`,
     noMatch: '該当する場所がありません',
