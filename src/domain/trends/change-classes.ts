@@ -1,6 +1,5 @@
 import { interpolateRdYlBu } from 'd3-scale-chromatic';
 import { classify, type Classes } from '../classes';
-import { quantileOf } from '../statistics';
 
 /** Even, so that edges are whole percentages when zero lies in the middle of a class. */
 const CLASS_WIDTHS_PCT = [2, 4, 6, 10, 20, 30];
@@ -12,7 +11,8 @@ const RAMP_MARGIN = 0.06;
 
 /** Even classes for changes in per cent, centred on zero. `null` when there are none. */
 export function classifyChanges(percents: readonly number[], classes: number): Classes | null {
-  const needed = quantileOf(Float64Array.from(percents, Math.abs).sort(), SHARE_REACHED) ?? 0;
+  const sizes = Float64Array.from(percents, Math.abs).sort();
+  const needed = sizes[Math.ceil(sizes.length * SHARE_REACHED) - 1] ?? 0;
   const reaches = CLASS_WIDTHS_PCT.map((width) => (width * classes) / 2).filter(
     (each) => each <= MAX_REACH_PCT,
   );

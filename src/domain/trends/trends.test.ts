@@ -2,13 +2,12 @@ import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { categoryOf, readRecording, recordingsDir } from '../../../dev/recordings';
+import { salesOf } from '../../../test/invented-rows';
 import { hasRealData } from '../../../test/real-data';
-import { at, NERIMA, period } from '../../../test/storage/invented-rows';
+import { at, period } from '../../../test/storage/invented-rows';
 import { applyFilter } from '../apply-filter';
 import { NO_FILTER } from '../filter';
 import { quarterNumberOf, quartersOf, yearOf } from '../quarter';
-import { encodeRows } from '../row-table';
-import { Sales } from '../sales';
 import { histogramOf } from './histogram';
 import { hasMixShifted, likeForLike } from './like-for-like';
 import { halvesOf, recentPartOf, stepsOf } from './periods';
@@ -34,7 +33,7 @@ const sold = (kind, quarter, millions, count = 1) =>
   });
 
 function setOf(...rows) {
-  const sales = new Sales(NERIMA, encodeRows(rows.flat()));
+  const sales = salesOf(rows.flat());
   return { sales, rows: sales.allRows() };
 }
 const changeOf = (...rows) => likeForLike([setOf(...rows)], TWO_YEARS);

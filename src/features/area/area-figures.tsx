@@ -9,7 +9,7 @@ import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/area';
 import { termMessages } from '@/i18n/messages/terms';
 import { Figure } from '@/ui/figure';
-import { Column, Row } from '@/ui/layout';
+import { Column, layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { Area } from './use-area';
 
@@ -21,9 +21,13 @@ export function AreaCount({ count, load, testID }: { count: number; load: SalesL
       <Text testID={testID} variant="heading">
         {useCountText(count, load)}
       </Text>
-      <Text variant="caption" tone="secondary">
-        {[load.period && format.period(load.period), fillingNote].filter(Boolean).join(' · ')}
-      </Text>
+      <Row wrap gap={0} style={{ columnGap: 10 }}>
+        {[load.period && format.period(load.period), fillingNote].filter(Boolean).map((note) => (
+          <Text key={note} variant="caption" tone="secondary" style={layout.shrink}>
+            {note}
+          </Text>
+        ))}
+      </Row>
     </Column>
   );
 }

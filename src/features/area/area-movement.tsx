@@ -33,7 +33,7 @@ interface MovementProps {
 function useChange({ area, period }: MovementProps, metrics: Metric[]) {
   const t = useMessages(trendMessages);
   const change = useMemo(() => areaChange(area, period), [area, period]);
-  if (change.percent === null) return { change, caution: t.tooFewPairs };
+  if (change.percent === null) return { change, caution: t.tooFewSimilar };
   const hasShifted = metrics.some((metric) => hasMixShifted(area, metric, period, change));
   return { change, caution: hasShifted ? t.mixShifted : null };
 }

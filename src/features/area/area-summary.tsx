@@ -13,7 +13,6 @@ import { Notice } from '@/ui/notice';
 import { areaHref } from './area-href';
 import { AreaCount } from './area-figures';
 import { FilterButton } from './filter-button';
-import { TypeBreakdown } from './type-breakdown';
 import type { Area } from './use-area';
 
 interface AreaSummaryProps {
@@ -62,7 +61,6 @@ export function AreaSummary({ area, load }: AreaSummaryProps) {
       )}
       {!isUnknown && !!notes && <Notice title={notes} />}
       {isUnlocated && totalCount > 0 && <Notice title={t.notLocated} detail={t.notLocatedHelp} />}
-      <TypeBreakdown area={area} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { Column } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 import { AreaFigures } from './area-figures';
 import { AreaTrend, RecentMedians } from './area-movement';
+import { TypeBreakdown } from './type-breakdown';
 import type { Area } from './use-area';
 
 export const AREA_VIEWS = ['summary', 'trend', 'spread'] as const;
@@ -24,7 +25,7 @@ interface AreaViewsProps {
   onChange: (view: AreaView) => void;
 }
 
-/** The figures and the two charts take turns in one card, so that the rows stay near. */
+/** The figures and the two charts take turns, so that the rows stay near. */
 export function AreaViews({ area, load, view, onChange }: AreaViewsProps) {
   const [t, { metric }, period] = [useMessages(areaMessages), useColouring(), usePublishedPeriod(load)!];
   const choice = useTypeChoice(useMemo(() => [area], [area]));
@@ -39,7 +40,7 @@ export function AreaViews({ area, load, view, onChange }: AreaViewsProps) {
         value={view}
         onChange={onChange}
       />
-      {view !== 'summary' && <TypeSwitch choice={choice} />}
+      {view === 'summary' ? <TypeBreakdown area={area} /> : <TypeSwitch choice={choice} />}
       <Card>
         {view === 'summary' && <AreaFigures area={area} />}
         {view === 'summary' && <RecentMedians {...movement} />}

@@ -5,15 +5,18 @@ import { useFilter } from '@/features/filter/use-filter-store';
 import { useMessages } from '@/i18n/language';
 import { mapMessages } from '@/i18n/messages/map';
 import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
 
-export function FilterButton() {
+export function FilterButton({ compact }: { compact?: boolean }) {
   const conditions = conditionCount(useFilter());
-  return (
-    <Button
-      kind={conditions > 0 ? 'tinted' : 'quiet'}
-      icon={SlidersHorizontal}
-      label={useMessages(mapMessages).filter(conditions)}
-      onPress={() => router.push('/filter')}
-    />
+  const props = {
+    icon: SlidersHorizontal,
+    label: useMessages(mapMessages).filter(conditions),
+    onPress: () => router.push('/filter'),
+  };
+  return compact ? (
+    <IconButton {...props} badge={conditions} />
+  ) : (
+    <Button {...props} kind={conditions > 0 ? 'tinted' : 'quiet'} />
   );
 }

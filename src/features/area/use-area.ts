@@ -7,6 +7,7 @@ import type { Period } from '@/domain/quarter';
 import { likeForLike, type Change } from '@/domain/trends/like-for-like';
 import { useServices } from '@/features/app-state/services';
 import { useFilter } from '@/features/filter/use-filter-store';
+import { findDistrict } from '@/features/price-check/find-district';
 import type { MunicipalitySales } from '@/features/sales/municipality-sales';
 import { useMunicipalities } from '@/features/sales/use-municipalities';
 import { useSales, type SalesLoad } from '@/features/sales/use-sales';
@@ -71,7 +72,7 @@ export function useAreas(addresses: readonly AreaAddress[]): AreasLoad {
       const names = loaded?.sales.table.columns.DistrictName.values;
       return {
         queryKey: ['district', code, names, name],
-        queryFn: async () => (await geography.matchDistricts(code, [name!, ...names!]))[0]!,
+        queryFn: () => findDistrict(geography, loaded!, name!),
         enabled: !!loaded && district === undefined,
       };
     }),

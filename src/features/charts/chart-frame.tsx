@@ -3,8 +3,10 @@ import { Platform, View } from 'react-native';
 import Svg, { G, Line, Text, type TextProps } from 'react-native-svg';
 import { typeScale, useTheme } from '@/ui/theme';
 
-/** A browser's default for SVG has serifs. */
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+/** As the rest of the web app's text: a browser's default for SVG has serifs. */
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, sans-serif',
+});
 const LABEL_GAP = 6;
 
 /** Roughly, in points: SVG text cannot be measured before it is drawn. */

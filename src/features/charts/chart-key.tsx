@@ -58,7 +58,7 @@ export const ReferenceSwatch = () => (
 
 export const FillSwatch = ({ colour, opacity }: { colour: string; opacity?: number }) => (
   <Swatch>
-    <Rect {...SWATCH} rx={2} fill={colour} opacity={opacity} />
+    <Rect {...SWATCH} rx={2} fill={colour} fillOpacity={opacity} stroke={useTheme().hairline} />
   </Swatch>
 );
 

@@ -22,9 +22,13 @@ interface FigureTableProps {
 const spoken = (column: string, lines: string[]) =>
   Platform.OS !== 'web' && { accessible: true, 'aria-label': [column, ...lines].join(', ') };
 
+/** After a range's dash, and between a reading and its name. */
+const NATURAL_BREAK = /([–〜]) ?| (?=[\u3040-\u9fff])/;
+
 /** Each row's label has a line of its own, so that four columns fit a narrow phone. */
 export function FigureTable({ label, corner, columns, rows }: FigureTableProps) {
   const styles = useStyles();
+  const fitted = (text: string) => (columns.length > 2 ? text.replace(NATURAL_BREAK, '$1\n') : text);
   return (
     <View role="table" aria-label={label}>
       <View role="row" style={styles.row}>
@@ -34,7 +38,7 @@ export function FigureTable({ label, corner, columns, rows }: FigureTableProps) 
         {columns.map((column, index) => (
           <View key={index} role="columnheader" style={styles.cell}>
             {column.swatch}
-            <Text variant="caption">{column.label}</Text>
+            <Text variant="caption">{fitted(column.label)}</Text>
           </View>
         ))}
       </View>
@@ -51,7 +55,7 @@ export function FigureTable({ label, corner, columns, rows }: FigureTableProps) 
                   variant={position ? 'caption' : 'label'}
                   tone={position ? 'secondary' : 'text'}
                 >
-                  {line}
+                  {fitted(line)}
                 </Text>
               ))}
             </View>

@@ -63,6 +63,12 @@ function shadeLevels(districts: DistrictResult[], colouring: Colouring, language
   };
 }
 
+/** The end classes are open: they take in every larger change. */
+const changeLabels = (edges: number[]) =>
+  edges.map(
+    (edge, index) => (index === 0 ? '≤' : index === edges.length - 1 ? '≥' : '') + signedPercent(edge),
+  );
+
 /** Even where nothing compares there is a legend, to say so. */
 function shadeChanges(
   districts: DistrictResult[],
@@ -83,7 +89,7 @@ function shadeChanges(
   return {
     ...blank,
     ...(classes && {
-      labels: classes.edges.map(signedPercent),
+      labels: changeLabels(classes.edges),
       fills: fillsOf(valued, classes, blank.colours),
     }),
     note: notes.filter(Boolean).join(' '),

@@ -21,7 +21,7 @@ import { Text } from '@/ui/text';
 import { RANK_KEYS, type RankingChoices } from './use-ranking';
 
 /** Of many municipalities, this many show at first: those nearest the centre of the search. */
-const NEAREST = 3;
+const NEAREST = 2;
 
 interface ControlsProps {
   loaded: MunicipalitySales[];
@@ -119,6 +119,7 @@ function MunicipalityChips({ loaded, choices: { within }, onChange }: ControlsPr
         <Button
           kind="plain"
           label={showsAll ? t.fewer : t.others(options.length - shown.length)}
+          aria-label={showsAll ? t.fewer : t.showOthers(options.length - shown.length)}
           aria-expanded={showsAll}
           onPress={() => setShowsAll(!showsAll)}
         />

@@ -55,7 +55,7 @@ export function RankingHeader({
           <Column fill>
             <AreaCount count={count} load={load} testID="ranking-count" />
           </Column>
-          <FilterButton />
+          <FilterButton compact />
         </Row>
       )}
       {!!notes && <Notice title={notes}>{count === 0 && <WidenPeriodButton load={load} />}</Notice>}

@@ -15,6 +15,7 @@ import { useFormat } from '@/i18n/format';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { compareMessages } from '@/i18n/messages/compare';
+import { trendMessages } from '@/i18n/messages/trends';
 import { IconButton } from '@/ui/icon-button';
 import { Column, layout, Row } from '@/ui/layout';
 import { RowFigures, rowStyles } from '@/ui/list-row';
@@ -30,11 +31,11 @@ interface RankingRowProps {
 }
 
 function useFigures({ result, by, period }: RankingRowProps): { main: string; detail: string } {
-  const [common, format] = [useMessages(commonMessages), useFormat()];
+  const [trends, common, format] = [useMessages(trendMessages), useMessages(commonMessages), useFormat()];
   const [{ metric, statistic }, textOf] = [useColouring(), useStatisticText()];
   if (by === 'change') {
     const change = districtChange(result, period);
-    return { main: changeText(change), detail: common.sales(change.count) };
+    return { main: changeText(change), detail: trends.similar(change.count) };
   }
   const [price, count] = [
     textOf(result, metric, statistic, format.metricShort),

@@ -41,7 +41,7 @@ export function RankingScreen() {
   const { ranked, setApart } = useRanking(districts, choices, period);
   const sections = [
     { key: 'ranked', title: '', data: ranked },
-    { key: 'apart', title: choices.by === 'change' ? t.fewPairs : t.fewSales(FEW_SALES), data: setApart },
+    { key: 'apart', title: choices.by === 'change' ? t.fewSimilar : t.fewSales(FEW_SALES), data: setApart },
   ];
   const fileName = t.fileName(municipalities[0]?.municipality.name ?? '', municipalities.length - 1);
 

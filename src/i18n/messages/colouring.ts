@@ -6,7 +6,7 @@ export const colouringMessages = defineMessages({
     mode: 'Colour by',
     modes: { level: 'Price level', change: 'Price change' },
     changeHelp:
-      'Sets each sale in the later half of the period against one of the same district, type, size and building decade in the earlier half. Blue is a fall and red a rise.',
+      'Compares unit prices in the two halves of the period, among sales of the same district, type, size and building decade. Blue is a fall and red a rise.',
     metric: 'Metric',
     statistic: 'Statistic',
     classes: 'Classes',

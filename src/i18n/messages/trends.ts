@@ -14,10 +14,11 @@ export const trendMessages = defineMessages({
   en: {
     change: 'Like-for-like change',
     changeOf: (type: string) => `${type}, like-for-like change`,
+    similar: (count: number) => `${number(count)} similar`,
     halves: (earlier: string, later: string) => `${later} against ${earlier}`,
     basis: (halves: string, count: number) =>
       `${halves}${count > 0 ? `, from ${number(count)} similar sales` : ''}.`,
-    tooFewPairs:
+    tooFewSimilar:
       'Too few similar sales to tell how prices moved. Medians also shift with what happened to sell.',
     needsTwoQuarters: 'A change needs a period of two quarters or more',
     mixShifted:
@@ -47,9 +48,10 @@ export const trendMessages = defineMessages({
   ja: {
     change: '同条件での変動率',
     changeOf: (type) => `${type}の変動率（同条件で比較）`,
+    similar: (count) => `類似${number(count)}件`,
     halves: (earlier, later) => `${earlier}と${later}の比較`,
     basis: (halves, count) => `${halves}${count > 0 ? `（条件の近い取引${number(count)}件）` : ''}。`,
-    tooFewPairs:
+    tooFewSimilar:
       '条件の近い取引が少なく、値動きは判断できません。中央値は、売れた物件の広さや築年数によっても動きます。',
     needsTwoQuarters: '変動率を見るには、期間を2四半期以上にしてください',
     mixShifted: '期間の前半と後半で売れた物件の傾向が違うため、中央値の差は相場の動きを表していません。',

@@ -1,0 +1,82 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useEventOnOpen } from '@/features/app-state/use-analytics';
+import { FilterButton } from '@/features/area/filter-button';
+import { useAreas } from '@/features/area/use-area';
+import { usePublishedPeriod } from '@/features/charts/use-published-period';
+import { useColouringLink } from '@/features/colouring/use-colouring-store';
+import { useFilterLink } from '@/features/filter/use-filter-store';
+import { LinkNotice } from '@/features/links/link-notice';
+import { useLink } from '@/features/links/use-link';
+import { LoadNotice } from '@/features/sales/load-notice';
+import { WidenPeriodButton } from '@/features/sales/widen-period-button';
+import { ShareButton } from '@/features/share/share-button';
+import { Page, Screen } from '@/features/shell/screen';
+import { useFormat } from '@/i18n/format';
+import { useMessages } from '@/i18n/language';
+import { compareMessages } from '@/i18n/messages/compare';
+import { Button } from '@/ui/button';
+import { RowCard } from '@/ui/card';
+import { EmptyState, Loading } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { AddDistrict } from './add-district';
+import { ComparedRow } from './compared-row';
+import { Comparison } from './comparison';
+import { addressOf, MAX_COMPARED, useCompared, useCompareLink } from './use-compare-store';
+
+export function CompareScreen() {
+  const [t, format] = [useMessages(compareMessages), useFormat()];
+  useLink(useCompareLink(), useFilterLink(), useColouringLink());
+  useEventOnOpen('compare');
+  const { keys, remove } = useCompared();
+  const addresses = useMemo(() => keys.map(addressOf), [keys]);
+  const { load, municipalities, areas } = useAreas(addresses);
+  const arrived = useMemo(() => areas.filter((area) => area !== undefined), [areas]);
+  const period = usePublishedPeriod(load);
+  const [isAdding, setAdding] = useState(false);
+  if (isAdding) return <AddDistrict onDone={() => setAdding(false)} />;
+
+  const add = { testID: 'add-district', icon: Plus, label: t.add, onPress: () => setAdding(true) };
+  return (
+    <Screen
+      title={t.title}
+      subtitle={load.period ? format.period(load.period) : undefined}
+      actions={keys.length > 0 && <ShareButton title={t.title} />}
+    >
+      <Page>
+        <Column gap={12}>
+          <LinkNotice />
+          <LoadNotice load={load} />
+          {keys.length === 0 ? (
+            <EmptyState icon={ChartLine} title={t.empty(MAX_COMPARED)} help={t.emptyHelp}>
+              <Button {...add} kind="primary" />
+            </EmptyState>
+          ) : (
+            <>
+              <RowCard>
+                {keys.map((key, index) => (
+                  <ComparedRow
+                    key={key}
+                    address={addresses[index]!}
+                    municipality={municipalities[index]}
+                    area={areas[index]}
+                    series={arrived.findIndex((area) => area === areas[index])}
+                    onRemove={() => remove(key)}
+                  />
+                ))}
+                {keys.length < MAX_COMPARED && <Button {...add} kind="plain" />}
+              </RowCard>
+              <Row wrap>
+                <FilterButton />
+                <WidenPeriodButton load={load} />
+              </Row>
+            </>
+          )}
+          {arrived.length < keys.length && load.pendingCount > 0 && <Loading />}
+          {period && arrived.length > 0 && <Comparison areas={arrived} period={period} />}
+        </Column>
+      </Page>
+    </Screen>
+  );
+}
