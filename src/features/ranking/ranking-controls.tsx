@@ -6,6 +6,7 @@ import { PROPERTY_TYPES } from '@/domain/transaction';
 import { OrderButton } from '@/features/area/order-button';
 import { describeHalves } from '@/features/charts/change';
 import { useColouring } from '@/features/colouring/use-colouring-store';
+import { RoadWidthChips } from '@/features/filter/road-width-chips';
 import { useFilterStore } from '@/features/filter/use-filter-store';
 import type { MunicipalitySales } from '@/features/sales/municipality-sales';
 import { useLanguage, useMessages } from '@/i18n/language';
@@ -42,6 +43,9 @@ export function RankingControls({ period, ...props }: ControlsProps & { period: 
     <Column>
       {loaded.length > 1 && <MunicipalityChips {...props} />}
       <TypeChips loaded={loaded} />
+      <Row wrap gap={0} style={{ columnGap: 6 }}>
+        <RoadWidthChips />
+      </Row>
       <Column style={{ paddingTop: 6 }}>
         <Segmented
           label={t.rankBy}

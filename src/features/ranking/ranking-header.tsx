@@ -58,8 +58,12 @@ export function RankingHeader({
           <FilterButton compact />
         </Row>
       )}
-      {!!notes && <Notice title={notes}>{count === 0 && <WidenPeriodButton load={load} />}</Notice>}
       {period && loaded.length > 0 && <RankingControls {...controls} loaded={loaded} period={period} />}
+      {!!notes && (
+        <Column style={{ paddingBottom: 8 }}>
+          <Notice title={notes}>{count === 0 && <WidenPeriodButton load={load} />}</Notice>
+        </Column>
+      )}
       {count === 0 && load.pendingCount > 0 && <Loading />}
     </Column>
   );
