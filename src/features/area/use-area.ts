@@ -7,7 +7,7 @@ import type { Period } from '@/domain/quarter';
 import { likeForLike, type Change } from '@/domain/trends/like-for-like';
 import { useServices } from '@/features/app-state/services';
 import { useFilter } from '@/features/filter/use-filter-store';
-import { findDistrict } from '@/features/price-check/find-district';
+import { findDistrict } from '@/features/sales/find-district';
 import type { MunicipalitySales } from '@/features/sales/municipality-sales';
 import { useMunicipalities } from '@/features/sales/use-municipalities';
 import { useSales, type SalesLoad } from '@/features/sales/use-sales';

@@ -4,9 +4,9 @@ import { runInSlices } from '@/domain/estimate/steps';
 import type { PriceQuestion } from '@/domain/price-question';
 import type { Period } from '@/domain/quarter';
 import { publishedPeriodOf } from '@/features/detail/published-period';
+import { findDistrict } from '@/features/sales/find-district';
 import type { MunicipalitySales } from '@/features/sales/municipality-sales';
 import type { District, Geography } from '@/geography/types';
-import { findDistrict } from './find-district';
 
 /** An answer with all that it was worked out from, so that it still reads true while the form moves on. */
 export interface Outcome {

@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { MunicipalitySales } from '@/features/sales/municipality-sales';
 import type { District, Geography } from '@/geography/types';
+import type { MunicipalitySales } from './municipality-sales';
 
 /**
  * The district that the sales file a place under. MLIT puts some towns under a wider name
