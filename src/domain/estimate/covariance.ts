@@ -1,24 +1,31 @@
 import { countOf, type Homes } from './homes';
-import type { Market } from './markets';
+import { readAll, type Market } from './market';
 import { kmFrom, unlikeness, type Home } from './unlikeness';
 
-/** Homes on one site share much of their error however they differ. */
-const UNLIKENESS_ON_SITE = 0.35;
+/** Gives the covariance of one home's error under the formula with that of each of the first `count` others. */
+export type Covariances = (home: Home, count?: number) => Float64Array;
 
-/** How much of its error under the formula `home` shares with each of the first `count` others. */
-export function covariances(
-  market: Market,
-  home: Home,
-  others: Homes,
-  count = countOf(others),
-): Float64Array {
-  const { reachKm, place, alike, site } = market.shared;
-  const unlikeHome = unlikeness(home, others, market.unlikeHome, count);
-  const unlikeSite = unlikeness(home, others, market.unlikeSite, count);
-  const [district, districts] = [home.homes.district[home.at], others.district];
-  return kmFrom(home, others, count).map((km, at) => {
-    const nearby = Math.exp(-km / reachKm) * (place * place + alike * alike * Math.exp(-unlikeHome[at]!));
-    if (districts[at] !== district) return nearby;
-    return nearby + site * site * Math.exp(-unlikeSite[at]! - UNLIKENESS_ON_SITE * unlikeHome[at]!);
-  });
+export function covariancesWith({ layers }: Market, others: Homes): Covariances {
+  const sizesByLayer = layers.map(({ size }) => readAll(others, size));
+  const districts = others.district;
+  return (home, count = countOf(others)) => {
+    const km = kmFrom(home, others, count);
+    const district = home.homes.district[home.at];
+    const sums = new Float64Array(count);
+    layers.forEach((layer, index) => {
+      const { reachKm } = layer;
+      const size = layer.size(home.homes, home.at);
+      const sizes = sizesByLayer[index]!;
+      const unlike = unlikeness(home, others, layer, count);
+      for (let at = 0; at < count; at++) {
+        const far = districts[at] === district ? 0 : reachKm > 0 ? km[at]! / reachKm : Infinity;
+        if (far < Infinity) sums[at]! += size * sizes[at]! * Math.exp(-far - unlike[at]!);
+      }
+    });
+    return sums;
+  };
 }
+
+/** The variance of the part of a home's error that others can share. */
+export const sharedVariance = ({ layers }: Market, homes: Homes, at: number): number =>
+  layers.reduce((sum, { size }) => sum + size(homes, at) ** 2, 0);

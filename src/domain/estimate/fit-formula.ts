@@ -1,14 +1,22 @@
-import { max, median } from 'd3-array';
+import { max } from 'd3-array';
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
-import { columnFrom, Formula, termsOf } from './formula';
+import { medianOf } from './columns';
+import { Formula, termsOf } from './formula';
 import type { Homes } from './homes';
-import type { Market } from './markets';
+import { readAll, type Market } from './market';
 import { credence } from './outliers';
 import type { Steps } from './steps';
 
-const ROUNDS = 4;
-/** How far district levels differ, in log price. */
+const ROUNDS = 3;
+/** In log price: how far districts differ, and how far homes do within one in ways that no term describes. */
 const DISTRICT_SPREAD = 0.2;
+const HOME_SPREAD = 0.15;
+
+export interface FormulaFit {
+  effects: number[];
+  /** Each sale's log price, less the formula's. */
+  errors: Float64Array;
+}
 
 function dot(a: Float64Array, b: Float64Array): number {
   let sum = 0;
@@ -17,55 +25,48 @@ function dot(a: Float64Array, b: Float64Array): number {
 }
 
 /**
- * Weighs a column, less most of its district's mean. That gives each district a level of its own, so that
- * large plots don't get the credit for lying in cheap districts.
+ * Takes most of its district's mean off each value of a column, and weighs the rest. That gives each district
+ * a level of its own, so that large plots don't take the blame for lying in cheap districts.
  */
-function weigherWithin(districts: Float64Array, weights: Float64Array) {
+function weighWithin(districts: Float64Array, weights: Float64Array) {
   const count = weights.length;
   const totals = new Float64Array(max(districts)! + 1).fill(1 / DISTRICT_SPREAD ** 2);
   for (let at = 0; at < count; at++) totals[districts[at]!]! += weights[at]!;
   return (column: Float64Array) => {
-    const [means, weighed] = [new Float64Array(totals.length), new Float64Array(count)];
-    for (let at = 0; at < count; at++) {
-      const district = districts[at]!;
-      means[district]! += (weights[at]! * column[at]!) / totals[district]!;
-    }
+    const sums = new Float64Array(totals.length);
+    for (let at = 0; at < count; at++) sums[districts[at]!]! += weights[at]! * column[at]!;
+    const means = sums.map((sum, district) => sum / totals[district]!);
+    const weighed = new Float64Array(count);
     for (let at = 0; at < count; at++) weighed[at] = weights[at]! * (column[at]! - means[districts[at]!]!);
     return weighed;
   };
 }
 
-/** The effects that suit these sales, starting from the usual ones: robust Gauss–Newton under a Gaussian prior. */
-export function* fitFormula(market: Market, homes: Homes, logPrices: Float64Array): Steps<number[]> {
+/** Moves each effect from its usual value as far as these sales warrant: robust Gauss–Newton with a Gaussian prior. */
+export function* fitFormula(market: Market, homes: Homes, logPrices: Float64Array): Steps<FormulaFit> {
   const formula = new Formula(market, homes);
   const terms = termsOf(market).map((term, index) => ({ ...term, index }));
-  const fitted = terms.filter(({ leeway }) => leeway > 0);
+  const movable = terms.filter(({ leeway }) => leeway > 0);
   const effects = terms.map(({ usual }) => usual);
   const errorsOf = (predicted: Float64Array) => logPrices.map((logPrice, at) => logPrice - predicted[at]!);
-  const { alike, site } = market.shared;
-  const variances = columnFrom(
-    homes,
-    (_, at) =>
-      market.volatilityAt(homes, at) ** 2 * (market.noiseAt(homes, at) ** 2 + alike ** 2 + site ** 2),
-  );
+  const variances = readAll(homes, market.noise).map((noise) => noise * noise + HOME_SPREAD * HOME_SPREAD);
   yield;
-  effects[0] = median(errorsOf(formula.evaluate(effects).logPrices))!;
+  effects[0] = medianOf(errorsOf(formula.evaluate(effects).logPrices));
 
+  let weights = variances.map((variance) => 1 / variance);
   for (let round = 0; round < ROUNDS; round++) {
     yield;
     const current = formula.evaluate(effects);
     const errors = errorsOf(current.logPrices);
-    const credences = credence(errors.map((error, at) => (error * error) / variances[at]!));
-    const weigh = weigherWithin(
-      homes.district,
-      credences.map((value, at) => value / variances[at]!),
-    );
-    const slopes = fitted.map(({ index }) => current.slopesOf(index));
+    const ownErrors = weighWithin(homes.district, weights)(errors).map((value, at) => value / weights[at]!);
+    weights = credence(ownErrors, variances).map((belief, at) => belief / variances[at]!);
+    const weigh = weighWithin(homes.district, weights);
 
-    const [curvature, pull] = [new Matrix(fitted.length, fitted.length), new Matrix(fitted.length, 1)];
-    for (const [a, { usual, leeway, index }] of fitted.entries()) {
+    const slopes: Float64Array[] = [];
+    const [curvature, pull] = [new Matrix(movable.length, movable.length), new Matrix(movable.length, 1)];
+    for (const [a, { usual, leeway, index }] of movable.entries()) {
       yield;
-      const weighed = weigh(slopes[a]!);
+      const weighed = weigh((slopes[a] = current.slopesOf(index)));
       for (let b = 0; b <= a; b++) {
         const value = dot(weighed, slopes[b]!) + (a === b ? 1 / leeway ** 2 : 0);
         curvature.set(a, b, value).set(b, a, value);
@@ -73,7 +74,7 @@ export function* fitFormula(market: Market, homes: Homes, logPrices: Float64Arra
       pull.set(a, 0, dot(weighed, errors) + (usual - effects[index]!) / leeway ** 2);
     }
     const change = new CholeskyDecomposition(curvature).solve(pull);
-    fitted.forEach(({ index }, a) => (effects[index]! += change.get(a, 0)));
+    movable.forEach(({ index }, a) => (effects[index]! += change.get(a, 0)));
   }
-  return effects;
+  return { effects, errors: errorsOf(formula.evaluate(effects).logPrices) };
 }

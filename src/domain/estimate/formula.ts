@@ -1,21 +1,14 @@
-import { countOf, type Homes } from './homes';
-import type { Market, Term } from './markets';
+import type { Homes } from './homes';
+import { readAll, type Market, type Term } from './market';
 
 /** The municipality's price level comes first. It has no usual value, so the sales alone set it. */
-const LEVEL: Term = { usual: 0, leeway: Infinity, valueAt: () => 1 };
+const LEVEL: Term = { usual: 0, leeway: Infinity, value: () => 1 };
 
 /** In the order of a formula's effects, each with the position of its part, or -1 for the whole price. */
 export const termsOf = (market: Market): (Term & { part: number })[] => [
   ...[LEVEL, ...market.terms].map((term) => ({ ...term, part: -1 })),
   ...market.parts.flatMap(({ terms }, part) => terms.map((term) => ({ ...term, part }))),
 ];
-
-export function columnFrom(homes: Homes, valueAt: Term['valueAt']): Float64Array {
-  const column = new Float64Array(countOf(homes));
-  // A building's terms are NaN on bare land, where that part is worth nothing anyway.
-  for (let at = 0, count = column.length; at < count; at++) column[at] = valueAt(homes, at) || 0;
-  return column;
-}
 
 /** A market's formula, laid over some homes. */
 export class Formula {
@@ -25,7 +18,7 @@ export class Formula {
     private readonly market: Market,
     private readonly homes: Homes,
   ) {
-    this.terms = termsOf(market).map(({ part, valueAt }) => ({ part, values: columnFrom(homes, valueAt) }));
+    this.terms = termsOf(market).map(({ part, value }) => ({ part, values: readAll(homes, value) }));
   }
 
   /** Each home's log price under `effects`, and how fast those move with any one effect. */

@@ -2,7 +2,9 @@ import { yearOf, type Quarter } from '../quarter';
 import type { Rows } from '../sales';
 import { buildingAge } from '../transaction';
 import { FLOOR_PLANS, STRUCTURES, ZONES, type Zone } from '../vocabulary';
+import { gather, pick } from './columns';
 import type { DistrictPoint, HomeFacts } from './home-facts';
+import type { Steps } from './steps';
 
 const KM_PER_DEGREE = 111.195;
 /** A house this old sells much as its bare plot would. */
@@ -37,9 +39,12 @@ function traitsOf(facts: HomeFacts, { asOf, districts }: Frame) {
 
     logLand: (row) => Math.log(facts.landAreaSqm(row) ?? NaN),
     logFloor: (row) => Math.log(facts.floorAreaSqm(row) ?? NaN),
+    /** From 0 for a studio, which investors buy for its rent, to 1 for a family's home. */
+    forFamilies: (row) => 1 / (1 + (35 / (facts.floorAreaSqm(row) ?? Infinity)) ** 6),
+    houseSize: (row) => Math.log((facts.floorAreaSqm(row) ?? 100) / 100),
     isBare: (row) => Number(facts.floorAreaSqm(row) === null),
     buildingYear: (row) => facts.buildingYear(row) ?? NaN,
-    decadesOld: (row) => (ageYears(row) ?? 0) / 10,
+    decadesOld: (row) => Math.min(70, ageYears(row) ?? 0) / 10,
     /** From 0 when new to 1 when worn out, or with no building. */
     wear: (row) => Math.min(1, (ageYears(row) ?? Infinity) / WORN_OUT_YEARS),
 
@@ -77,22 +82,29 @@ export type Homes = Record<Trait, Float64Array>;
 
 export const countOf = (homes: Homes): number => homes.district.length;
 
-function byTrait<Source>(sources: Record<Trait, Source>, columnOf: (source: Source) => Float64Array): Homes {
-  const homes = {} as Homes;
-  for (const trait of Object.keys(sources) as Trait[]) homes[trait] = columnOf(sources[trait]);
+const traitsIn = (record: Record<Trait, unknown>) => Object.keys(record) as Trait[];
+
+const mapTraits = (like: Homes, columnOf: (trait: Trait) => Float64Array) =>
+  Object.fromEntries(traitsIn(like).map((trait) => [trait, columnOf(trait)])) as Homes;
+
+export function* tabulateHomes(facts: HomeFacts, rows: Rows, frame: Frame): Steps<Homes> {
+  const [traits, homes] = [traitsOf(facts, frame), {} as Homes];
+  for (const trait of traitsIn(traits)) {
+    yield;
+    homes[trait] = gather(rows, traits[trait]);
+  }
   return homes;
 }
 
-export function tabulateHomes(facts: HomeFacts, rows: Rows, frame: Frame): Homes {
-  return byTrait(traitsOf(facts, frame), (valueAt) => {
-    const column = new Float64Array(rows.length);
-    for (let at = 0; at < rows.length; at++) column[at] = valueAt(rows[at]!);
-    return column;
-  });
-}
-
-export const pick = (column: ArrayLike<number>, positions: readonly number[]): Float64Array =>
-  new Float64Array(positions.map((at) => column[at]!));
-
 export const pickHomes = (homes: Homes, positions: readonly number[]): Homes =>
-  byTrait(homes, (column) => pick(column, positions));
+  mapTraits(homes, (trait) => pick(homes[trait], positions));
+
+export const joinHomes = (tables: readonly Homes[]): Homes =>
+  tables.reduce((first, second) =>
+    mapTraits(first, (trait) => {
+      const column = new Float64Array(countOf(first) + countOf(second));
+      column.set(first[trait]);
+      column.set(second[trait], countOf(first));
+      return column;
+    }),
+  );

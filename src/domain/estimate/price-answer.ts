@@ -42,3 +42,12 @@ export interface Refusal {
 }
 
 export type PriceAnswer = Estimate | Refusal;
+
+export function placeAsking(
+  askingYen: number,
+  priceYen: number,
+  { low, high }: YenRange,
+): Estimate['asking'] {
+  const position = askingYen < low ? 'below' : askingYen > high ? 'above' : 'within';
+  return { position, overEstimate: askingYen / priceYen - 1 };
+}

@@ -1,10 +1,12 @@
 import { readType } from '../read-field';
 import type { Rows, Sales } from '../sales';
 import { cellsOf } from '../sales-columns';
+import { lowest } from './columns';
 import { factsOfSales, type DistrictPoint } from './home-facts';
 import { tabulateHomes, type Homes } from './homes';
 import { homeTest, rowsOfType } from './ordinary-sales';
-import { kmFrom, lowest, unlikeness, type Home, type Weights } from './unlikeness';
+import { runAtOnce } from './steps';
+import { kmFrom, unlikeness, type Home, type Weights } from './unlikeness';
 
 const SIMILAR_COUNT = 10;
 
@@ -44,6 +46,6 @@ export function similarSales(sales: Sales, districts: readonly DistrictPoint[], 
   );
   const facts = factsOfSales(sales, districts);
   const frame = { asOf: facts.quarter(row), districts };
-  const sale = { homes: tabulateHomes(facts, [row], frame), at: 0 };
-  return mostSimilar(sale, tabulateHomes(facts, rows, frame)).map((at) => rows[at]!);
+  const sale = { homes: runAtOnce(tabulateHomes(facts, [row], frame)), at: 0 };
+  return mostSimilar(sale, runAtOnce(tabulateHomes(facts, rows, frame))).map((at) => rows[at]!);
 }

@@ -1,4 +1,3 @@
-import { quickselect } from 'd3-array';
 import { countOf, type Homes, type Trait } from './homes';
 
 /** What each unit of difference in a trait counts for, and what any difference at all counts for. */
@@ -13,9 +12,12 @@ export interface Home {
   at: number;
 }
 
+/** What an area or a year counts for when only one of two homes records it. A word counts as half a mismatch. */
+const UNKNOWN_GAP = 2;
+
 const entriesOf = (weights: Weights['gaps']) => Object.entries(weights) as [Trait, number][];
 
-/** How unlike `home` each of the first `count` others is. A trait known of only one of two counts as half a unit. */
+/** How unlike `home` each of the first `count` others is. */
 export function unlikeness({ homes, at }: Home, others: Homes, weights: Weights, count = countOf(others)) {
   const sums = new Float64Array(count);
   // `x === x` is "x is not NaN" with no call, which matters on Hermes.
@@ -27,7 +29,7 @@ export function unlikeness({ homes, at }: Home, others: Homes, weights: Weights,
       if (theirs === own) continue;
       const gap = theirs > own ? theirs - own : own - theirs;
       if (gap > 0) sums[other]! += countsGap ? weight * gap : weight;
-      else if (own === own || theirs === theirs) sums[other]! += weight / 2;
+      else if (own === own || theirs === theirs) sums[other]! += countsGap ? UNKNOWN_GAP : weight / 2;
     }
   };
   for (const [trait, weight] of entriesOf(weights.gaps)) add(trait, weight, true);
@@ -46,13 +48,4 @@ export function kmFrom({ homes, at }: Home, others: Homes, count = countOf(other
     km[other] = Math.sqrt(dx * dx + dy * dy);
   }
   return km;
-}
-
-/** The positions of the `count` lowest scores, lowest first; of equals, the later first. */
-export function lowest(scores: Float64Array, count: number): number[] {
-  const last = Math.min(count, scores.length) - 1;
-  const limit = quickselect(scores.slice(), last)[last]!;
-  const positions: number[] = [];
-  for (let at = 0; at < scores.length; at++) if (scores[at]! <= limit) positions.push(at);
-  return positions.sort((a, b) => scores[a]! - scores[b]! || b - a).slice(0, count);
 }
