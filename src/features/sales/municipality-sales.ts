@@ -1,10 +1,9 @@
 import type { MultiPolygon } from 'geojson';
-import type { QuarterState } from '@/data/fetch-cache-types';
+import type { FetchCache, QuarterState } from '@/data/fetch-cache-types';
 import type { RowScope } from '@/domain/mlit-row';
 import type { Period } from '@/domain/quarter';
 import { Sales } from '@/domain/sales';
-import type { Services } from '@/features/app-state/services';
-import type { District, Municipality } from '@/geography/types';
+import type { District, Geography, Municipality } from '@/geography/types';
 
 /** A municipality's sales over a period, each placed in its district. */
 export interface MunicipalitySales {
@@ -17,7 +16,7 @@ export interface MunicipalitySales {
 }
 
 export async function loadMunicipalitySales(
-  { geography, fetchCache }: Pick<Services, 'geography' | 'fetchCache'>,
+  { geography, fetchCache }: { geography: Geography; fetchCache: Pick<FetchCache, 'load'> },
   scope: RowScope,
   period: Period,
   signal?: AbortSignal,
