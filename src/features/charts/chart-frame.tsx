@@ -11,7 +11,7 @@ const LABEL_GAP = 6;
 
 /** Roughly, in points: SVG text cannot be measured before it is drawn. */
 export const labelWidth = (label: string): number =>
-  label.replace(/[\u3000-\u9fff]/g, '00').length * typeScale.tick.fontSize * 0.62;
+  label.replace(/[\u3000-\u9fff]/g, '00').length * typeScale.tick.fontSize * 0.57;
 
 /** The room that a value axis needs at the left. */
 export const axisWidth = (labels: readonly string[]): number =>

@@ -4,6 +4,7 @@ import { G, Line, Rect } from 'react-native-svg';
 import { quarterNumberOf, yearOf } from '@/domain/quarter';
 import { useFormat } from '@/i18n/format';
 import { useMessages } from '@/i18n/language';
+import { commonMessages } from '@/i18n/messages/common';
 import { trendMessages } from '@/i18n/messages/trends';
 import { useTheme } from '@/ui/theme';
 import { ChartLabel, labelWidth, ValueAxis } from './chart-frame';
@@ -17,13 +18,16 @@ const LINE_HEIGHT = 14;
 export function CountBars({ series, x, y }: { series: Series[]; x: Scale; y: Scale }) {
   const [t, theme, format] = [useMessages(trendMessages), useTheme(), useFormat()];
   const [[left = 0, right = 0], [, most = 0]] = [x.range(), y.domain()];
+  const { sales } = useMessages(commonMessages);
   const stepWidth = x(1) - x(0);
   const barWidth = Math.min(24, stepWidth * 0.7) / series.length;
   const isNumbered = series.length === 1 && labelWidth(format.number(most)) + 2 < stepWidth;
-  const ticks = [
-    { y: y(0), label: t.sales },
-    ...(isNumbered ? [] : [{ y: y(most), label: format.number(most) }]),
-  ];
+  const ticks = isNumbered
+    ? [{ y: y(0), label: t.sales }]
+    : [
+        { y: y(0), label: '0' },
+        { y: y(most), label: sales(most) },
+      ];
   return (
     <>
       <ValueAxis ticks={ticks} left={left} right={right} />

@@ -4,6 +4,8 @@ import { line } from 'd3-shape';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { TrendPoint } from '@/domain/trends/trend';
 import { useFormat } from '@/i18n/format';
+import { useMessages } from '@/i18n/language';
+import { commonMessages } from '@/i18n/messages/common';
 import { useTheme } from '@/ui/theme';
 import { axisWidth, ValueAxis } from './chart-frame';
 import { BAND_OPACITY, Marker, REFERENCE_DASHES } from './chart-key';
@@ -33,12 +35,12 @@ function priceScale({ series, reference }: Trends): ScaleLinear<number, number> 
 
 /** Medians above and counts beneath. A single series has its middle half too. */
 export function TrendPlot({ trends, width }: { trends: Trends; width: number }) {
-  const [theme, format] = [useTheme(), useFormat()];
+  const [common, theme, format] = [useMessages(commonMessages), useTheme(), useFormat()];
   const { steps, series, reference, fillingFrom } = trends;
   const y = priceScale(trends);
   const labels = format.yenTicks(y.ticks(TICKS));
   const mostSales = max(series, ({ points }) => max(points, ({ count }) => count))!;
-  const [left, right] = [axisWidth([...labels, format.number(mostSales)]), width - RIGHT_MARGIN];
+  const [left, right] = [axisWidth([...labels, common.sales(mostSales)]), width - RIGHT_MARGIN];
   /** Step `i` is centred on `x(i)`. */
   const x = scaleLinear([-0.5, steps.length - 0.5], [left, right]);
   const bandWidth = Math.min(24, (x(1) - x(0)) * 0.7);

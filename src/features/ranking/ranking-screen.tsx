@@ -54,7 +54,7 @@ export function RankingScreen() {
           <ShareMapButton />
         </>
       }
-      footer={<CompareButton />}
+      footer={codes.length > 0 && <CompareButton />}
     >
       <SectionList
         {...pageProps}
