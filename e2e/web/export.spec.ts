@@ -20,15 +20,13 @@ async function exportFile(page) {
 test.describe('on real data', () => {
   test.use({ backendOptions: { origin: 'recordings' } });
 
-  test('Nerima’s land sales on roads of 6 m or more become a file', async ({ app, page }) => {
-    await page.goto('/?lat=35.74&lng=139.62&zoom=13&municipalities=13120&from=2024Q2&to=2026Q1');
-    await app.resultCount();
-    await app.choose('Land');
-    await app.press('open-filter');
-    await app.choose('More');
-    await app.type('roadWidthMin', '6');
-    await app.press('apply-filter');
+  test('Nerima’s land sales on roads of 6 m or more become a file in five taps', async ({ app, page }) => {
+    await page.goto('/?lat=35.74&lng=139.62&zoom=13&from=2024Q2&to=2026Q1');
+    await app.search();
     await app.press('result-count');
+    await page.getByRole('radio', { name: /^Nerima/ }).click();
+    await app.choose('Land');
+    await app.choose('Road 6 m+');
     const { rows } = await exportFile(page);
 
     const expected = range(quarterOf(2024, 2), quarterOf(2026, 2))

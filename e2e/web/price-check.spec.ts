@@ -42,10 +42,16 @@ test('a listing typed as it is printed gets an estimate, a verdict and ten simil
   expect(await app.typedText('buildingYear')).toBe('平成17年3月');
 });
 
-test('a mistake is named beside its field, and takes the estimate away', async ({ app, page }) => {
+test('a mistake is named beside its field, and takes the estimate away if it bears on it', async ({
+  app,
+  page,
+}) => {
   await page.goto(`${FLAT}&zone=moon`);
   await app.see('Left out: zone.');
   await app.textOf('estimate');
+  await app.type('askingPriceYen', '50000000');
+  await app.see('That is too large. Check the unit.');
+  expect(await app.texts('estimate')).toHaveLength(1);
   await app.type('buildingYear', '17');
   await app.see('Enter a year such as 2005 or 平成17年.');
   expect(await app.texts('estimate')).toEqual([]);

@@ -26,14 +26,19 @@ export function useCheckForm() {
   const [unit] = useState(useSetting('areaUnit'));
   const [form, setForm] = useState(() => toCheckForm(last.draft, unit));
   const { draft, errors } = useMemo(() => readDraft(form, unit), [form, unit]);
-  const isComplete = missingFrom(draft).length === 0 && Object.keys(errors).length === 0;
+  // A half-typed asking price, such as 1億2, is no reason to take the estimate away.
+  const isComplete =
+    missingFrom(draft).length === 0 && Object.keys(errors).every((name) => name === 'askingPriceYen');
 
-  /** `null` from when the form is complete until the first pause after that. */
-  const [errorsAtPause, setErrorsAtPause] = useState<FormErrors | null>({});
-  if (isComplete && errorsAtPause) setErrorsAtPause(null);
+  const [errorsAtPause, setErrorsAtPause] = useState<FormErrors>({});
+  /** At any time since the last pause. */
+  const [wasComplete, setWasComplete] = useState(false);
+  if (isComplete && !wasComplete) setWasComplete(true);
   useEffect(() => {
-    if (isComplete) return;
-    const pause = setTimeout(() => setErrorsAtPause(errors), TYPING_PAUSE_MS);
+    const pause = setTimeout(() => {
+      setErrorsAtPause(errors);
+      setWasComplete(isComplete);
+    }, TYPING_PAUSE_MS);
     return () => clearTimeout(pause);
   }, [isComplete, errors]);
 
@@ -48,10 +53,8 @@ export function useCheckForm() {
     draft,
     question: isComplete ? draft : null,
     /** Those that have outlasted a pause. */
-    errors: Object.fromEntries(
-      Object.entries(errors).filter(([name]) => errorsAtPause?.[name]),
-    ) as FormErrors,
-    isRetyping: !isComplete && !errorsAtPause,
+    errors: Object.fromEntries(Object.entries(errors).filter(([name]) => errorsAtPause[name])) as FormErrors,
+    isRetyping: !isComplete && wasComplete,
     onChange: (change: Partial<CheckForm>) => setForm((before) => ({ ...before, ...change })),
     load,
   };
