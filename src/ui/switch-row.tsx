@@ -1,6 +1,6 @@
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import { ListRow } from './list-row';
-import { themes, useTheme } from './theme';
+import { themes, TOUCH_SIZE, useTheme } from './theme';
 
 interface SwitchRowProps {
   label: string;
@@ -12,6 +12,9 @@ interface SwitchRowProps {
 // react-native-web has a colour of its own for the thumb when on.
 const WHITE_THUMB = { thumbColor: themes.light.card, activeThumbColor: themes.light.card };
 
+// iOS has one size of switch.
+const SIZE = Platform.select({ web: { height: 28 }, android: { height: TOUCH_SIZE } });
+
 export function SwitchRow({ label, help, value, onChange }: SwitchRowProps) {
   const { secondary, accent } = useTheme();
   return (
@@ -22,7 +25,7 @@ export function SwitchRow({ label, help, value, onChange }: SwitchRowProps) {
         value={value}
         onValueChange={onChange}
         trackColor={{ false: secondary, true: accent }}
-        style={{ height: 28 }}
+        style={SIZE}
       />
     </ListRow>
   );

@@ -26,6 +26,10 @@ describe('A link', () => {
   test('to a view moves the one map, and closes what lay over it', async () => {
     const app = nativeApp();
     await app.launch();
+    await app.openLink('https://prices.example/?lat=35.6&lng=139.7&zoom=15');
+    await app.eventually(async () => expect(await app.camera()).toMatchObject({ lat: 35.6, lng: 139.7 }));
+    expect(screens().length).toBe(1);
+
     await app.press('open-settings');
     await app.openLink('propertypricemap://?lat=35.74&lng=139.62&zoom=13');
     await app.eventually(async () => expect(await app.camera()).toMatchObject({ lat: 35.74, lng: 139.62 }));
