@@ -34,10 +34,17 @@ test.describe('with a transaction open', () => {
     await expect(page.getByTestId('note')).toHaveValue(NOTE);
   });
 
-  test('a note over 500 characters says so and stays in its field', async ({ page, app }) => {
+  test('a note over 500 characters says so, stays in its field, and pushes no saved text out', async ({
+    page,
+    app,
+  }) => {
     await app.type('note', '𠮷'.repeat(502));
-    await app.see('A note can be 500 characters at most. The last 2 will not be saved.');
+    await app.see('A note can be 500 characters at most. Remove 2 to save it.');
     await expect(page.getByTestId('note')).toHaveValue('𠮷'.repeat(502));
+    await page.reload();
+    await expect(page.getByTestId('note')).toHaveValue('𠮷'.repeat(500));
+
+    await app.type('note', `pasted in front ${'𠮷'.repeat(500)}`);
     await page.reload();
     await expect(page.getByTestId('note')).toHaveValue('𠮷'.repeat(500));
   });

@@ -36,12 +36,17 @@ export interface Noted<T> {
 }
 
 /** Lists are newest first, and `undefined` until read. A write that fails rejects. */
-export interface NamedList<T> extends Live<Named<T>[] | undefined> {
+interface StoredList<Entry> extends Live<Entry[] | undefined> {
+  /** Whether it looks empty only because the storage failed. */
+  isUnreadable: () => boolean;
+}
+
+export interface NamedList<T> extends StoredList<Named<T>> {
   add(name: string, value: T): Promise<Named<T>>;
   remove(id: string): Promise<void>;
 }
 
-export interface NotedList<T> extends Live<Noted<T>[] | undefined> {
+export interface NotedList<T> extends StoredList<Noted<T>> {
   /** Adds the entry if it is missing, and sets its note if one is given. Cheap enough for every keystroke. */
   save(id: string, snapshot: T, note?: string): Promise<void>;
   remove(id: string): Promise<void>;

@@ -27,7 +27,8 @@ function createInstance<T>(
   const changes = new Subject<EventBulk<RxStorageChangeEvent<T>, unknown>>();
 
   async function select(connection: SqliteConnection, where: string, ...parameters: string[]) {
-    const sql = `SELECT json FROM documents WHERE ${where}`;
+    // One damaged row must not hide the others.
+    const sql = `SELECT json FROM documents WHERE ${where} AND json_valid(json)`;
     const rows = await connection.getAllAsync<{ json: string }>(sql, parameters);
     return rows.map(({ json }) => JSON.parse(json) as RxDocumentData<T>);
   }

@@ -21,6 +21,7 @@ export function createNamedList<T>(
   );
   return {
     ...view,
+    isUnreadable: () => collection.isUnreadable,
     async add(name, value) {
       if (!view.get()) await collection.ready;
       const entries = view.get()!;
@@ -37,6 +38,7 @@ export function createNotedList<T>(collection: LiveCollection<Noted<T>>): NotedL
   const view = collection.view((entries) => entries.slice().sort((a, b) => b.savedAt - a.savedAt));
   return {
     ...view,
+    isUnreadable: () => collection.isUnreadable,
     save: (id, snapshot, note) =>
       collection.write({
         id,

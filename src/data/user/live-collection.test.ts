@@ -13,6 +13,8 @@ import {
 } from '../../../test/storage/devices';
 import { NERIMA, period } from '../../../test/storage/invented-rows';
 import { FLAT, launch, notesIn } from '../../../test/storage/user-data-rig';
+import { Documents } from '../storage/documents';
+import { applyChange } from './change';
 
 const type = (app, note) => app.savedTransactions.save(FLAT.id, FLAT, note);
 const soon = (read) => expect.poll(read, { timeout: 20_000 });
@@ -96,6 +98,43 @@ test('a damaged cache leaves notes alone', async () => {
   writeFileSync(cacheFile, 'junk'.repeat(5000));
   await fillCache(phone);
   expect(notesIn(await launch(phone))).toEqual(['near station']);
+});
+
+test('one damaged entry hides no other', async () => {
+  const phone = createPhone();
+  const app = await launch(phone);
+  await Promise.all([type(app, 'kept'), app.savedTransactions.save('damaged', FLAT, 'lost')]);
+  await app.close();
+  const file = await phone.sqlite.openDatabaseAsync('user-data.transactions.1.db');
+  await file.runAsync(`UPDATE documents SET json = '{"id":' WHERE id = 'damaged'`, []);
+  await file.closeAsync();
+  expect(notesIn(await launch(phone))).toEqual(['kept']);
+});
+
+test('a list that cannot be read says so, and takes no write that could replace a note', async () => {
+  const phone = createPhone();
+  await type(await launch(phone), 'precious');
+  const read = vi.spyOn(Documents.prototype, 'all').mockRejectedValue(new Error('disk I/O error'));
+  const app = await launch(phone);
+  read.mockRestore();
+  expect(app.savedTransactions.isUnreadable()).toBe(true);
+  await expect(type(app, 'x')).rejects.toThrow('could not be read');
+  expect(notesIn(await launch(phone))).toEqual(['precious']);
+});
+
+test('a note that the browser refused is stored at the next start', async () => {
+  const browser = createBrowser();
+  const full = withWriteHook(browser);
+  const app = await launch(full);
+  full.beforeWrite = failWrite;
+  await expect(type(app, 'near station')).rejects.toThrow();
+  expect(notesIn(await launch(browser))).toEqual(['near station']);
+});
+
+test('a change replayed from a journal yields to one stored meanwhile', () => {
+  const stored = { note: 'near station', changedAt: 2 };
+  const replayed = { initial: stored, patch: { note: 'near' }, changedAt: 1, isReplayed: true };
+  expect(applyChange(stored, replayed)).toBe(stored);
 });
 
 describe('with two tabs', () => {

@@ -14,8 +14,10 @@ function setOrDelete<T>(documents: Map<string, T>, id: string, document: T | und
 
 /** A whole collection in memory. A change shows at once, and is taken back if it cannot be stored. */
 export class LiveCollection<T extends Identified> {
-  /** Resolves once the collection is read. One that cannot be read is empty. */
+  /** Resolves once the collection is read, or has proved unreadable. */
   readonly ready: Promise<void>;
+  /** It then looks empty, and refuses writes, which could replace what it could not show. */
+  isUnreadable = false;
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly listeners = new Set<() => void>();
   private stored?: Map<string, Stamped<T>>;
@@ -30,7 +32,10 @@ export class LiveCollection<T extends Identified> {
     private readonly attempt: Attempt = (write) => write(),
   ) {
     this.ready = this.queue.add(async () => {
-      await this.read().catch(() => (this.stored = new Map()));
+      await this.read().catch(() => {
+        this.isUnreadable = true;
+        this.stored = new Map();
+      });
       this.publish();
     });
   }
@@ -73,8 +78,9 @@ export class LiveCollection<T extends Identified> {
     const isLatest = ({ id, changedAt }: Change<T>) =>
       changedAt >= (stored.get(id)?.changedAt ?? 0) && !this.pending.some((change) => change.id === id);
     const left = this.journal.read().filter(isLatest);
+    const replayed = left.map((change) => ({ ...change, isReplayed: true }));
     // Nobody is there to be told of a failure, so they go back to wait for the next start.
-    if (left.length > 0) this.enqueue(left).catch(() => this.record(left, left));
+    if (left.length > 0) this.enqueue(replayed).catch(() => this.record(left, left));
   }
 
   /** Another tab's news can be older than our own last write, so the storage has the last word. */
@@ -99,13 +105,17 @@ export class LiveCollection<T extends Identified> {
     for (const { id } of changes) {
       edits.set(id, (stored) => changes.filter((change) => change.id === id).reduce(applyChange, stored));
     }
+    // What was typed stays in the journal if it cannot be stored now, and is stored at the next start.
+    let refused = changes.filter(({ patch }) => patch);
     try {
       const documents = await this.opened;
+      if (this.isUnreadable) throw new Error('The collection could not be read.');
       const results = await this.attempt(() => documents.edit(edits));
       results.forEach((document, id) => setOrDelete(this.stored!, id, document));
+      refused = [];
     } finally {
       this.pending.splice(0, changes.length);
-      this.record(changes, this.pending);
+      this.record(changes, [...refused, ...this.pending]);
       this.publish();
     }
   }

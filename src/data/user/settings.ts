@@ -28,7 +28,7 @@ const SETTINGS: ObjectSchema<Settings> = object({
     .default(null),
 });
 
-export const DEFAULT_SETTINGS = SETTINGS.getDefault() as Settings;
+const DEFAULT_SETTINGS = SETTINGS.getDefault() as Settings;
 
 /** A setting that is missing, or that this version cannot read, has its default. */
 function settingsOf(stored: StoredSetting[], previous: Settings): Settings {

@@ -13,6 +13,7 @@ import { pageProps, Screen } from '@/features/shell/screen';
 import { useMessages } from '@/i18n/language';
 import { savedMessages } from '@/i18n/messages/saved';
 import { EmptyState, Loading } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { SavedCard } from './saved-card';
 
@@ -28,6 +29,9 @@ export function SavedScreen() {
     { key: 'priceChecks', data: checks ?? [] },
     { key: 'transactions', data: transactions ?? [] },
   ];
+  const isUnreadable = priceChecks.isUnreadable() || savedTransactions.isUnreadable();
+  const empty =
+    checks && transactions ? <EmptyState icon={Star} title={t.empty} help={t.emptyHelp} /> : <Loading />;
   return (
     <Screen title={t.title} actions={<ExportSavedButton entries={transactions ?? []} />}>
       <SectionList
@@ -42,9 +46,8 @@ export function SavedScreen() {
         renderSectionFooter={() => <View style={{ height: 20 }} />}
         renderItem={({ item }) => <SavedEntry entry={item} />}
         ItemSeparatorComponent={Gap}
-        ListEmptyComponent={
-          checks && transactions ? <EmptyState icon={Star} title={t.empty} help={t.emptyHelp} /> : <Loading />
-        }
+        ListHeaderComponent={isUnreadable ? <Notice tone="danger" title={t.unreadable} /> : undefined}
+        ListEmptyComponent={isUnreadable ? undefined : empty}
       />
     </Screen>
   );

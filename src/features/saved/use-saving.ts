@@ -1,10 +1,24 @@
 import { useState, useSyncExternalStore } from 'react';
 import type { NotedList } from '@/data/user-data-types';
 import { characterCount } from '@/domain/typed-text';
+import { defineStore } from '@/features/app-state/define-store';
 import { useAnalytics } from '@/features/app-state/use-analytics';
 import { useWrites } from '@/features/app-state/use-user-data';
 
 export const MAX_NOTE_CHARACTERS = 500;
+
+type Notes = Partial<Record<string, string>>;
+
+interface UnstoredNotes {
+  /** By id: text that storage does not hold yet, or could not take. It outlives its screen. */
+  unstored: Notes;
+  setUnstored: (change: (all: Notes) => Notes) => void;
+}
+
+const useUnstoredNotes = defineStore<UnstoredNotes>(() => (set) => ({
+  unstored: {},
+  setUnstored: (change) => set(({ unstored }) => ({ unstored: change(unstored) })),
+}));
 
 export type Saving = ReturnType<typeof useSaving>;
 
@@ -15,8 +29,7 @@ export function useSaving<T>(list: NotedList<T>, id: string, snapshot: T) {
   const isSaved = storedNote !== undefined;
   const writes = useWrites();
   const track = useAnalytics();
-  /** Text that storage does not hold yet, or could not take. By id, as editing a price check changes its id. */
-  const [unstored, setUnstored] = useState<Partial<Record<string, string>>>({});
+  const { unstored, setUnstored } = useUnstoredNotes((state) => state);
   const [askedAbout, setAskedAbout] = useState<string | null>(null);
   const note = unstored[id] ?? storedNote ?? '';
 
@@ -24,6 +37,8 @@ export function useSaving<T>(list: NotedList<T>, id: string, snapshot: T) {
     setUnstored((all) => ({ ...all, [id]: text }));
     if (!isSaved) track('save');
     const fitting = Array.from(text).slice(0, MAX_NOTE_CHARACTERS).join('');
+    // Cutting a long paste to the limit must not push saved text off the end.
+    if (fitting !== text && !fitting.includes(storedNote ?? '')) return false;
     const isStored = await writes.watch(list.save(id, snapshot, fitting));
     if (isStored) setUnstored((all) => (all[id] === fitting ? { ...all, [id]: undefined } : all));
     return isStored;
