@@ -59,7 +59,8 @@ describe.skipIf(!hasRealData)('real rows, through the proxy, the source and the 
       await cache.load(scope, period(to));
       const fetched = await cache.load(scope, filter.period);
       await cache.written();
-      const stored = await createFetchCache(phone, source).load(scope, filter.period, { offline: true });
+      const offline = { getRecords: async () => ({ status: 'failed', reason: 'offline' }) };
+      const stored = await createFetchCache(phone, offline).load(scope, filter.period);
 
       for (const { table } of [fetched, stored]) {
         const summary = summarise(new Sales(scope, table), filter, Object.keys(expected.countByType));

@@ -7,8 +7,10 @@ export const lastEndedQuarter = (): Quarter => quarterInJapan(Date.now()) - 1;
 /** The quarter that comes out around a given time: each appears 3–4 months after it ends. */
 export const quarterDueAt = (time: number): Quarter => quarterInJapan(time) - 2;
 
+export const wasFilling = (year: number, time: number): boolean =>
+  isStillFilling(quarterOf(year, 4), quarterDueAt(time));
+
 /** When a year's copy is due for a refresh, in epoch milliseconds. */
 export function freshUntil(year: number, fetchedAt: number, timings: Timings): number {
-  const wasFilling = isStillFilling(quarterOf(year, 4), quarterDueAt(fetchedAt));
-  return fetchedAt + (wasFilling ? timings.fillingYearMs : timings.settledYearMs);
+  return fetchedAt + (wasFilling(year, fetchedAt) ? timings.fillingYearMs : timings.settledYearMs);
 }

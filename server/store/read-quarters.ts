@@ -5,7 +5,7 @@ import type { BundledQuarter } from '@/domain/row-bundle';
 import { prefectureCodeOf } from '@/geography/file-formats';
 import { ProxyError } from '../proxy-error';
 import type { Timings } from '../timings';
-import { freshUntil, lastEndedQuarter, quarterDueAt } from './calendar';
+import { freshUntil, lastEndedQuarter, quarterDueAt, wasFilling } from './calendar';
 import { newestQuarter } from './newest-quarter';
 import { NO_ROWS, rowsIn, type YearEntry } from './year-entry';
 import type { YearStore } from './year-store';
@@ -36,10 +36,13 @@ export async function readQuarters(store: YearStore, timings: Timings, { scope, 
   let expiresAt = Infinity;
   async function readYear(year: number, ofYear: Quarter[]) {
     const entry = await store.get({ prefecture: prefectureCodeOf(scope.municipalityCode), year });
-    expiresAt = Math.min(expiresAt, freshUntil(year, entry.fetchedAt, timings));
+    const { fetchedAt } = entry;
+    const dueAt = freshUntil(year, fetchedAt, timings);
+    expiresAt = Math.min(expiresAt, dueAt);
+    const age = dueAt < Date.now() && wasFilling(year, fetchedAt) && { fetchedAt };
     for (const quarter of ofYear) {
       const rows = (await isPublished(store, entry, scope, quarter)) && rowsIn(entry, scope, quarter);
-      found.set(quarter, rows ? { status: 'rows', rows } : { status: 'unpublished' });
+      found.set(quarter, rows ? { status: 'rows', rows, ...age } : { status: 'unpublished' });
     }
   }
 

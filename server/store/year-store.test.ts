@@ -54,6 +54,20 @@ test('a stale year is served while it refreshes, and its new copy replaces the o
   expect(await filesIn(cacheDir)).toHaveLength(files.length);
 });
 
+test('only an overdue copy of a year that was filling says how old it is', async () => {
+  travelTo('2025-08-01');
+  const { ask, standIn } = await startProxy();
+  const ages = async () => {
+    const { quarters } = await (await ask('13101', between('2023Q4', '2024Q1'))).json();
+    return quarters.map(({ fetchedAt }) => fetchedAt && new Date(fetchedAt).toISOString().slice(0, 10));
+  };
+  expect(await ages()).toEqual([undefined, undefined]);
+
+  travelTo('2026-04-01');
+  standIn.fault = 'server-error';
+  expect(await ages()).toEqual([undefined, '2025-08-01']);
+});
+
 test('"no data" for a year that had rows does not wipe them', async () => {
   travelTo('2025-08-01');
   let rows = countryRows;

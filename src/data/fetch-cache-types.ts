@@ -23,8 +23,6 @@ export interface LoadedRows {
 
 export interface LoadOptions {
   signal?: AbortSignal;
-  /** Sends no request: what is not cached is an `offline` error. */
-  offline?: boolean;
 }
 
 export interface FetchCache {

@@ -1,6 +1,6 @@
 import type { RowScope } from '@/domain/mlit-row';
 import type { Quarter } from '@/domain/quarter';
-import type { RowRange } from '@/domain/row-table';
+import type { PublishedQuarter } from '@/domain/row-bundle';
 
 export interface RecordsQuery extends RowScope {
   quarter: Quarter;
@@ -20,9 +20,7 @@ export type FailureReason =
   | 'server';
 
 export type QuarterRecords =
-  | { status: 'rows'; rows: RowRange }
-  | { status: 'unpublished' }
-  | { status: 'failed'; reason: FailureReason };
+  PublishedQuarter | { status: 'unpublished' } | { status: 'failed'; reason: FailureReason };
 
 export interface TransactionSource {
   /** Ask for everything at once: a source may gather calls. Rejects only when `signal` aborts. */

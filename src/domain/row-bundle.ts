@@ -4,14 +4,21 @@ import { FIRST_CODE_UNIT, joinRanges, type CodedColumn, type RowRange, type RowT
 
 export const BUNDLE_VERSION = 1;
 
-/** A published quarter with no sales is `rows` with an empty range. */
-export type BundledQuarter = { status: 'rows'; rows: RowRange } | { status: 'unpublished' | 'failed' };
+/** One with no sales has an empty range. */
+export interface PublishedQuarter {
+  status: 'rows';
+  rows: RowRange;
+  /** When MLIT gave them, in epoch milliseconds. Set only if sales may have been added since. */
+  fetchedAt?: number;
+}
+
+export type BundledQuarter = PublishedQuarter | { status: 'unpublished' | 'failed' };
 
 /** Some quarters of one municipality, as JSON: a reply of the proxy, and an entry of the device's cache. */
 export interface RowBundle extends RowScope {
   version: typeof BUNDLE_VERSION;
   /** In the order of the table's rows. */
-  quarters: { quarter: string; status: BundledQuarter['status']; rowCount: number }[];
+  quarters: { quarter: string; status: BundledQuarter['status']; rowCount: number; fetchedAt?: number }[];
   table: RowTable;
 }
 
@@ -28,6 +35,7 @@ export function packBundle(scope: RowScope, quarters: ReadonlyMap<Quarter, Bundl
       quarter: quarterKey(quarter),
       status: entry.status,
       rowCount: entry.status === 'rows' ? entry.rows.end - entry.rows.start : 0,
+      fetchedAt: entry.status === 'rows' ? entry.fetchedAt : undefined,
     })),
     table: joinRanges(entries.flatMap(([, entry]) => (entry.status === 'rows' ? [entry.rows] : []))),
   };
@@ -62,11 +70,12 @@ export function unpackBundle(json: unknown, scope: RowScope): Map<Quarter, Bundl
     const quarter = parseQuarterKey(entry?.quarter);
     if (quarter === null || unpacked.has(quarter))
       throw new BundleError('A quarter is unreadable or repeated.');
-    const { status, rowCount } = entry;
+    const { status, rowCount, fetchedAt } = entry;
     if (status === 'unpublished' || status === 'failed') {
       unpacked.set(quarter, { status });
     } else if (status === 'rows' && Number.isInteger(rowCount) && rowCount >= 0) {
-      unpacked.set(quarter, { status, rows: { table, start, end: start + rowCount } });
+      const rows = { table, start, end: start + rowCount };
+      unpacked.set(quarter, Number.isFinite(fetchedAt) ? { status, rows, fetchedAt } : { status, rows });
       start += rowCount;
     } else {
       throw new BundleError(`The entry for ${entry.quarter} is damaged.`);

@@ -1,11 +1,12 @@
 import { onTestFinished } from 'vitest';
+import type { FetchCache } from '@/data/fetch-cache-types';
 import { createFetchCache } from '@/data/open-stores';
 import type { DeviceStorage } from '@/data/storage/types';
 import type { QuarterRecords, RecordsQuery } from '@/data/transaction-source';
 import type { RowScope } from '@/domain/mlit-row';
 import { quarterKey, quartersOf, type Period } from '@/domain/quarter';
 import { decodeRows, encodeRows, wholeTable, type RowTable } from '@/domain/row-table';
-import { inventRows } from './invented-rows';
+import { inventRows, NERIMA, period } from './invented-rows';
 
 export const rowsIn = ({ table }: { table: RowTable }) => decodeRows(wholeTable(table));
 
@@ -17,9 +18,11 @@ export function createCacheRig(storage: DeviceStorage) {
   const source = {
     asked: [] as string[],
     rowsPerQuarter: 3,
+    isOffline: false,
     /** What to answer in place of rows, by quarter. */
     answers: {} as Record<string, QuarterRecords | Promise<QuarterRecords>>,
     async getRecords({ quarter, ...scope }: RecordsQuery): Promise<QuarterRecords> {
+      if (source.isOffline) return { status: 'failed', reason: 'offline' };
       source.asked.push(quarterKey(quarter));
       const rows = wholeTable(encodeRows(inventRows(scope, quarter, source.rowsPerQuarter)));
       return source.answers[quarterKey(quarter)] ?? { status: 'rows', rows };
@@ -31,5 +34,11 @@ export function createCacheRig(storage: DeviceStorage) {
     onTestFinished(() => cache.written());
     return cache;
   }
-  return { source, openCache };
+  async function isCached(cache: FetchCache, scope = NERIMA, wanted = period('2024Q1', '2024Q4')) {
+    source.isOffline = true;
+    const { quarters } = await cache.load(scope, wanted);
+    source.isOffline = false;
+    return quarters.every(({ state }) => state === 'ready');
+  }
+  return { source, openCache, isCached };
 }

@@ -1,12 +1,13 @@
 import type { RowScope } from '@/domain/mlit-row';
 import { quarterInJapan, quarterKey, yearOf, type Quarter } from '@/domain/quarter';
-import { packBundle, unpackBundle, type RowBundle } from '@/domain/row-bundle';
+import { packBundle, unpackBundle, type BundledQuarter, type RowBundle } from '@/domain/row-bundle';
 import { scopeKey } from '../scope-key';
 import type { QuarterRecords } from '../transaction-source';
 import { spliceRanges } from './splice-ranges';
 
 const HOUR_MS = 60 * 60 * 1000;
 const DAY_MS = 24 * HOUR_MS;
+export const LONGEST_LIFETIME_MS = 30 * DAY_MS;
 
 /** `fetchedAt` is in epoch milliseconds. */
 export type CachedQuarter = Exclude<QuarterRecords, { status: 'failed' }> & { fetchedAt: number };
@@ -22,7 +23,7 @@ export interface CacheEntry {
 
 function lifetimeOf(quarter: Quarter, { status, fetchedAt }: CachedQuarter): number {
   if (status === 'unpublished') return HOUR_MS;
-  return yearOf(quarter) < yearOf(quarterInJapan(fetchedAt)) ? 30 * DAY_MS : DAY_MS;
+  return yearOf(quarter) < yearOf(quarterInJapan(fetchedAt)) ? LONGEST_LIFETIME_MS : DAY_MS;
 }
 
 /** A fetch time in the future means that the clock was changed, so the real age is unknown. */
@@ -47,14 +48,14 @@ export function packEntry(scope: RowScope, quarters: CachedQuarters): CacheEntry
   const table = spliceRanges(
     inOrder.flatMap(([, cached]) => (cached.status === 'rows' ? [cached.rows] : [])),
   );
-  const inTable = new Map(quarters);
+  const inTable = new Map<Quarter, BundledQuarter>(quarters);
   const fetchedAt: CacheEntry['fetchedAt'] = {};
   let start = 0;
   for (const [quarter, cached] of inOrder) {
     fetchedAt[quarterKey(quarter)] = cached.fetchedAt;
     if (cached.status !== 'rows') continue;
     const end = start + cached.rows.end - cached.rows.start;
-    inTable.set(quarter, { ...cached, rows: { table, start, end } });
+    inTable.set(quarter, { status: 'rows', rows: { table, start, end } });
     start = end;
   }
   return { id: scopeKey(scope), bundle: packBundle(scope, inTable), fetchedAt };

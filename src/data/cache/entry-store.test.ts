@@ -14,11 +14,6 @@ import { NERIMA, period, ward } from '../../../test/storage/invented-rows';
 
 const YEAR = period('2024Q1', '2024Q4');
 
-async function isCached(cache, scope = NERIMA, wanted = YEAR) {
-  const { quarters } = await cache.load(scope, wanted, { offline: true });
-  return quarters.every(({ state }) => state === 'ready');
-}
-
 async function loadAndStore(cache, ...scopes) {
   for (const scope of scopes) {
     await cache.load(scope, YEAR);
@@ -27,10 +22,10 @@ async function loadAndStore(cache, ...scopes) {
 }
 
 describe.each(DEVICES)('the cache on $device', ({ createDevice }) => {
-  let storage, source, openCache, cache;
+  let storage, source, openCache, isCached, cache;
   beforeEach(() => {
     storage = withWriteHook(createDevice());
-    ({ source, openCache } = createCacheRig(storage));
+    ({ source, openCache, isCached } = createCacheRig(storage));
     cache = openCache();
   });
 
@@ -60,9 +55,8 @@ describe.each(DEVICES)('the cache on $device', ({ createDevice }) => {
     ]);
     release();
     await Promise.all([cache.written(), other.written()]);
-    expect(rowsIn(await openCache().load(NERIMA, YEAR, { offline: true }))).toEqual(
-      expectedRows(NERIMA, YEAR),
-    );
+    source.isOffline = true;
+    expect(rowsIn(await openCache().load(NERIMA, YEAR))).toEqual(expectedRows(NERIMA, YEAR));
   });
 
   test('notes a use without writing the rows again', async () => {
@@ -165,7 +159,7 @@ describe("the cache's file", () => {
     ['holds a ledger with a damaged size', setField('sizes[0][1]', "'many'", 'ledger')],
   ])('gives the right rows and mends itself when it %s', async (_, damage) => {
     const phone = createPhone();
-    const { openCache } = createCacheRig(phone);
+    const { openCache, isCached } = createCacheRig(phone);
     await loadAndStore(openCache(), NERIMA);
     await damage(phone);
 

@@ -3,9 +3,10 @@ import { quartersOf, type Quarter } from '@/domain/quarter';
 import { joinRanges } from '@/domain/row-table';
 import type { FetchCache, LoadedRows, LoadOptions, QuarterState } from '../fetch-cache-types';
 import { scopeKey } from '../scope-key';
-import type { FailureReason, QuarterRecords, TransactionSource } from '../transaction-source';
+import type { FailureReason, TransactionSource } from '../transaction-source';
 import {
   isFresh,
+  LONGEST_LIFETIME_MS,
   mergeQuarters,
   packEntry,
   unpackEntry,
@@ -13,8 +14,6 @@ import {
   type CachedQuarters,
 } from './cache-entry';
 import type { EntryStore } from './entry-store';
-
-const OFFLINE: QuarterRecords = { status: 'failed', reason: 'offline' };
 
 function stateOf(quarter: Quarter, cached?: CachedQuarter, reason?: FailureReason): QuarterState {
   if (cached?.status !== 'rows') {
@@ -43,14 +42,17 @@ function resultOf(
 export function cacheSource(source: TransactionSource, store: EntryStore): FetchCache {
   let clearCount = 0;
 
-  async function fetchQuarters(scope: RowScope, quarters: Quarter[], { signal, offline }: LoadOptions) {
+  async function fetchQuarters(scope: RowScope, quarters: Quarter[], { signal }: LoadOptions) {
     const fetched = new Map<Quarter, CachedQuarter>();
     const failures = new Map<Quarter, FailureReason>();
     await Promise.all(
       quarters.map(async (quarter) => {
-        const records = offline ? OFFLINE : await source.getRecords({ ...scope, quarter }, signal);
-        if (records.status === 'failed') failures.set(quarter, records.reason);
-        else fetched.set(quarter, { ...records, fetchedAt: Date.now() });
+        const records = await source.getRecords({ ...scope, quarter }, signal);
+        if (records.status === 'failed') return void failures.set(quarter, records.reason);
+        const dated = { fetchedAt: Date.now(), ...records };
+        fetched.set(quarter, dated);
+        // The proxy had only a copy that is older than any the device would keep.
+        if (Date.now() - dated.fetchedAt > LONGEST_LIFETIME_MS) failures.set(quarter, 'server');
       }),
     );
     return { fetched, failures };
