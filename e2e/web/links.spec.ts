@@ -13,6 +13,28 @@ test('the address follows the view and the filter, and brings both back', async 
   expect(await app.isChosen('Land')).toBe(true);
 });
 
+test('a link with no view goes to its search, and the Ranking shares that map', async ({
+  page,
+  app,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/ranking?municipalities=13120&types=land');
+  await expect(page.getByTestId('ranking-count')).toHaveText(/^[1-9].* transactions$/);
+  await app.press('share');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/\/\?lat=35\.7[45]\d*&lng=139\.6[0-3]\d*&zoom=1[12][\d.]*&municipalities=13120&types=land$/);
+});
+
+test("a chart's type is part of its screen's address", async ({ page, app }) => {
+  await page.goto(`${KIKUMORI}?view=trend`);
+  await app.choose('Land');
+  await expect(page).toHaveURL(/chartType=land/);
+  await page.reload();
+  expect(await app.isChosen('Land')).toBe(true);
+});
+
 test("a transaction's link opens it, and the browser's Back retraces the screens", async ({
   page,
   app,
@@ -47,6 +69,7 @@ test('links to nothing say so, and their text stays text', async ({ page, app })
   for (const [path, message] of [
     ['/area/99999/菊森', 'There is no such municipality'],
     ['/transaction/13120-2024Q2', 'This transaction was not found'],
+    ['/transaction/99999-2024Q2-01-0123456789abcdef-0', 'This transaction was not found'],
     ['/nowhere', 'There is no such page'],
   ]) {
     await page.goto(path);
@@ -64,9 +87,12 @@ test("the device's position reaches neither the address nor the proxy", async ({
   const requests = watchRequests(page, backend.url);
   await app.launch({ location: { lat: 35.63123, lng: 139.65321 } });
   await page.locator('.device-dot').waitFor();
-  await page.getByRole('region', { name: 'Map' }).press('+');
+  await page.getByRole('region', { name: 'Map' }).press('-');
   await app.search();
   await expect(page).toHaveURL(/\/\?municipalities=[\d,%C]+$/);
+  const [, ...others] = new URL(page.url()).searchParams.get('municipalities').split(',');
+  expect(others.length).toBeGreaterThan(2);
+  expect(others).toEqual([...others].sort());
   await page.reload();
   await page.locator('.device-dot').waitFor();
   expect([page.url(), ...requests].filter((url) => /35\.63|139\.65/.test(url))).toEqual([]);

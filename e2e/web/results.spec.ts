@@ -1,4 +1,6 @@
+import { quarterKey } from '@/domain/quarter';
 import { sampleDistricts } from '../../dev/sample/city';
+import { sampleNewestQuarter } from '../../dev/sample/transactions';
 import { FLAT, HOUSE } from '../../test/invented-rows';
 import { expect, test } from './support/fixtures';
 import { KIKUMORI, NERIMA_SEARCHED, onlyRows, panelOf } from './support/steps';
@@ -26,6 +28,27 @@ test('an Area list runs newest first, and marks the quarters that are still fill
   const quarters = (await app.texts('transaction-row')).map((row) => /\d{4} Q\d/.exec(row)[0]);
   expect(new Set(quarters).size).toBeGreaterThan(1);
   expect(quarters).toEqual([...quarters].sort().reverse());
+});
+
+test("the municipality's name opens the list of all its districts", async ({ page, app }) => {
+  await page.goto(KIKUMORI);
+  await app.press('open-municipality');
+  await expect(page.getByRole('heading', { level: 1 })).toContainText('練馬区');
+  const listed = await app.textOf('area-count');
+  await app.returnToMap();
+  expect(await app.textOf('result-count')).toBe(listed);
+});
+
+test('a period that runs past the records says so', async ({ page }) => {
+  const [newest, next] = [quarterKey(sampleNewestQuarter()), quarterKey(sampleNewestQuarter() + 1)];
+  for (const [query, note] of [
+    [`from=${newest}&to=${next}`, `Not published yet: 練馬区 (${next.replace('Q', ' Q')}).`],
+    [`from=${next}&to=${next}`, 'Nothing has been published for this period.'],
+    ['category=02&from=2019Q1&to=2019Q4', 'Contract prices begin in 2021.'],
+  ]) {
+    await page.goto(`${NERIMA_SEARCHED}&${query}`);
+    await expect(page.getByTestId('result-notes')).toHaveText(note);
+  }
 });
 
 test.describe('in a market of a few odd sales', () => {
@@ -74,6 +97,14 @@ test.describe('in a market of a few odd sales', () => {
     await expect(page.getByRole('heading', { level: 1 })).toContainText('世田谷区');
     await app.choose('Widen to five years');
     await expect(page).toHaveURL(/\/area\/13112\?from=\d{4}Q\d&to=/);
+  });
+
+  test('a pin for fewer than five sales is fainter', async ({ page }) => {
+    const pill = (count) => page.getByTestId('pin').getByText(count, { exact: true }).first().locator('..');
+    await page.goto(NERIMA_SEARCHED.replace('zoom=14', 'zoom=8'));
+    await expect(pill('11')).toHaveCSS('opacity', '1');
+    await page.goto(NERIMA_SEARCHED.replace('zoom=14', 'zoom=13'));
+    await expect(pill('1')).toHaveCSS('opacity', '0.75');
   });
 
   test('when most districts share a colour, one tap switches to quantiles', async ({ page, app }) => {

@@ -1,6 +1,6 @@
 import { greatest, group } from 'd3-array';
 import { foldName } from '@/geography/district-name';
-import { boundsMeet } from '@/geography/outline-in-view';
+import { boundsMeet } from '@/geography/viewport';
 import { kinship, type Kinship } from './name-kinship';
 import { metresApart, type Plot } from './plots';
 import type { Town } from './towns';

@@ -1,8 +1,8 @@
 import { group } from 'd3-array';
 import { cachedLoader } from '@/geography/cached-loader';
 import { prefectureCodeOf } from '@/geography/file-formats';
-import { boundsMeet } from '@/geography/outline-in-view';
 import type { Bounds } from '@/geography/types';
+import { boundsMeet } from '@/geography/viewport';
 import { isFormerWard } from '@/geography/ward-changes';
 import type { SourceMunicipality } from './municipalities';
 import { boundsOfPolygons } from './plots';

@@ -17,8 +17,7 @@ export function floorPlansOf(text: string): FloorPlan[] | null {
 }
 
 /** MLIT writes both `第１種` and `第一種`. */
-export const foldZone = (text: string): string =>
-  foldWidth(text).replace('第一', '第1').replace('第二', '第2');
+const foldZone = (text: string): string => foldWidth(text).replace('第一', '第1').replace('第二', '第2');
 
 function vocabulary<Key extends string>(words: Record<Key, string[]>, split = readList) {
   const keys = Object.keys(words) as Key[];

@@ -1,22 +1,21 @@
 import type { MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
 import { cachedLoader } from './cached-loader';
+import { distanceKm } from './distance';
 import { INDEX_PATH, municipalityPath, readVersioned, type MunicipalityFile } from './file-formats';
 import { createDistrictMatcher } from './match-districts';
 import { readMunicipalities } from './municipality-index';
-import { boundsMeet, outlineMeets, pointBounds, surelyMeets } from './outline-in-view';
+import { outlineMeets, pointBounds, surelyMeets } from './outline-in-view';
 import type { Bounds, Geography, GeographyReader, Municipality } from './types';
+import { boundsMeet } from './viewport';
 import { isFormerWard } from './ward-changes';
 
 /** A few searches' worth, with the neighbours that their views touch. */
 const CACHED_MUNICIPALITIES = 96;
 
 function nearestFirst(municipalities: Municipality[], [west, south, east, north]: Bounds): Municipality[] {
-  const lat = (south + north) / 2;
-  const lng = (west + east) / 2;
-  const lngScale = Math.cos((lat * Math.PI) / 180);
-  const distance = ({ centre }: Municipality) => Math.hypot(centre.lat - lat, (centre.lng - lng) * lngScale);
-  return municipalities.sort((a, b) => distance(a) - distance(b));
+  const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return municipalities.sort((a, b) => distanceKm(middle, a.centre) - distanceKm(middle, b.centre));
 }
 
 export function createGeography(read: GeographyReader): Geography {

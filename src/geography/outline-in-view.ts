@@ -1,9 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { MultiPolygon, Position } from 'geojson';
 import type { Bounds, LatLng, Municipality } from './types';
-
-export const boundsMeet = (a: Bounds, b: Bounds): boolean =>
-  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+import { boundsMeet } from './viewport';
 
 export const pointBounds = ({ lat, lng }: LatLng): Bounds => [lng, lat, lng, lat];
 

@@ -61,5 +61,5 @@ export function boundsAround(points: readonly LatLng[]): Bounds {
 export const isWithin = ({ lat, lng }: LatLng, [west, south, east, north]: Bounds): boolean =>
   lng >= west && lng <= east && lat >= south && lat <= north;
 
-export const overlaps = (a: Bounds, b: Bounds): boolean =>
+export const boundsMeet = (a: Bounds, b: Bounds): boolean =>
   a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];

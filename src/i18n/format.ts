@@ -78,7 +78,6 @@ function formatWith({ yenSuffix, unitSpace, rangeDash, day, ...words }: typeof w
     per,
     /** `¥32M`, `3,200万円`. */
     yenShort,
-    metric: (value: number, metric: Metric) => words.yen(value) + per[metric],
     metricShort: (value: number, metric: Metric) => yenShort(value) + per[metric],
     /** As short as they can be while different values still read differently. */
     yenTicks(values: readonly number[]): string[] {

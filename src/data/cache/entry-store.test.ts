@@ -72,7 +72,8 @@ describe.each(DEVICES)('the cache on $device', ({ createDevice }) => {
     const limited = openCache(limit);
     await loadAndStore(limited, ward(4));
     expect(await limited.sizeInBytes()).toBe(limit);
-    const kept = await Promise.all([1, 2, 3, 4].map((number) => isCached(limited, ward(number))));
+    const kept = [];
+    for (const number of [1, 2, 3, 4]) kept.push(await isCached(limited, ward(number)));
     expect(kept).toEqual([true, false, true, true]);
 
     await loadAndStore(limited, ward(2));

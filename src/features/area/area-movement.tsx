@@ -16,10 +16,10 @@ import { useFormat } from '@/i18n/format';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { termMessages } from '@/i18n/messages/terms';
 import { trendMessages } from '@/i18n/messages/trends';
+import { placeName } from '@/i18n/place-name';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
-import { placeName } from './place-name';
 import { areaChange, type Area } from './use-area';
 
 interface MovementProps {

@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { object } from 'yup';
 import { ORDERS } from '@/domain/trends/ordering';
 import { useEventOnOpen } from '@/features/app-state/use-analytics';
+import { CHART_CHOICES, ChartChoicesContext } from '@/features/charts/chart-choices';
 import { useColouringLink } from '@/features/colouring/use-colouring-store';
 import { SaleRow } from '@/features/detail/transaction-row';
 import { ExportButton } from '@/features/export/export-button';
@@ -12,6 +13,7 @@ import { useFilterLink } from '@/features/filter/use-filter-store';
 import { choiceField } from '@/features/forms/form-rules';
 import { LinkNotice } from '@/features/links/link-notice';
 import { useLink } from '@/features/links/use-link';
+import { useLinkedChoices } from '@/features/links/use-linked-choices';
 import { LoadNotice } from '@/features/sales/load-notice';
 import { WidenPeriodButton } from '@/features/sales/widen-period-button';
 import { ShareButton } from '@/features/share/share-button';
@@ -20,6 +22,7 @@ import { pageProps, Screen } from '@/features/shell/screen';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/area';
 import { commonMessages } from '@/i18n/messages/common';
+import { placeName } from '@/i18n/place-name';
 import { Button } from '@/ui/button';
 import { CardSlice } from '@/ui/card';
 import { EmptyState, Loading } from '@/ui/empty-state';
@@ -28,10 +31,8 @@ import { AreaActions } from './area-actions';
 import { UNNAMED_DISTRICT } from './area-href';
 import { AreaSummary } from './area-summary';
 import { AREA_VIEWS, AreaViews } from './area-views';
-import { placeName } from './place-name';
 import { ROW_SORTS, RowSorting, useSortedRows } from './row-sorting';
 import { useAreas } from './use-area';
-import { useLinkedChoices } from './use-linked-choices';
 import { useShowOnMap } from './use-show-on-map';
 
 /** Below this many sales, a district's list offers a longer period. */
@@ -48,7 +49,8 @@ export function AreaScreen() {
   const params = useLocalSearchParams<{ code: string; district?: string }>();
   const name = params.district === UNNAMED_DISTRICT ? '' : params.district;
   const [{ view, sort, order }, choose, choicesLink] = useLinkedChoices(CHOICES);
-  useLink(useFilterLink(), useColouringLink(), choicesLink);
+  const [charts, chooseCharts, chartsLink] = useLinkedChoices(CHART_CHOICES);
+  useLink(useFilterLink(), useColouringLink(), choicesLink, chartsLink);
   const addresses = useMemo(() => [{ code: params.code, name }], [params.code, name]);
   const { load, municipalities, areas } = useAreas(addresses);
   const [[municipality], [area]] = [municipalities, areas];
@@ -85,7 +87,9 @@ export function AreaScreen() {
             <LoadNotice load={load} />
             {area ? <AreaSummary area={area} load={load} /> : load.failedCodes.length === 0 && <Loading />}
             {area && rows.length > 0 && (
-              <AreaViews area={area} load={load} view={view} onChange={(next) => choose({ view: next })} />
+              <ChartChoicesContext value={[charts, chooseCharts]}>
+                <AreaViews area={area} load={load} view={view} onChange={(next) => choose({ view: next })} />
+              </ChartChoicesContext>
             )}
             {area && (!area.district || rows.length < THIN_SALES || view === 'trend') && (
               <WidenPeriodButton load={load} />

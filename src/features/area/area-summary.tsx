@@ -25,12 +25,7 @@ export function AreaSummary({ area, load }: AreaSummaryProps) {
   const [t, format] = [useMessages(areaMessages), useFormat()];
   const { municipality, district, rows, totalCount } = area;
   const { filter, changeFilter } = useFilterStore((state) => state);
-  const notes = useResultNotes(load, {
-    total: totalCount,
-    matching: rows.length,
-    unrecorded: area.unrecordedCount,
-    unreadable: area.unreadableCount,
-  });
+  const notes = useResultNotes(load, [area]);
   const isUnlocated = district?.placement === 'municipality';
   const isUnknown = isUnlocated && totalCount === 0 && load.isComplete;
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useCameraStore } from '@/features/map/use-camera-store';
 import { useSearchStore } from '@/features/map/use-search-store';
 import type { District, Municipality } from '@/geography/types';
-import { boundsOf, cameraFitting, isWithin, overlaps } from '@/geography/viewport';
+import { boundsOf, cameraFitting, isWithin, boundsMeet } from '@/geography/viewport';
 
 const DISTRICT_ZOOM = 14;
 
@@ -15,7 +15,7 @@ export function useShowOnMap(municipality: Municipality | undefined, district: D
     if (codes.includes(code)) return;
     const isInView = district
       ? isWithin(district.centre, boundsOf(viewport))
-      : overlaps(bounds, boundsOf(viewport));
+      : boundsMeet(bounds, boundsOf(viewport));
     if (!isInView || (!isChosen && codes.length === 0)) {
       moveTo(district ? { ...district.centre, zoom: DISTRICT_ZOOM } : cameraFitting(bounds, viewport.size), {
         animated: false,

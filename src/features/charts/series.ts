@@ -28,7 +28,9 @@ export interface Trends {
 }
 
 export function seriesOf(subject: Subject, metric: Metric, steps: Period[]): Series {
-  const missing = subject.quarters.filter(({ state }) => state === 'error').map(({ quarter }) => quarter);
+  const missing = subject.quarters
+    .filter(({ state }) => state === 'error' || state === 'unpublished')
+    .map(({ quarter }) => quarter);
   return { label: subject.label, points: trendOf(subject, metric, steps, missing) };
 }
 

@@ -11,6 +11,7 @@ import { trendMessages } from '@/i18n/messages/trends';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useChartChoices } from './chart-choices';
 import { ChartFrame } from './chart-frame';
 import { ReferenceSwatch, SeriesSwatch } from './chart-key';
 import { FigureTable } from './figure-table';
@@ -27,12 +28,15 @@ interface TrendChartProps {
 }
 
 /** Unless an interval is chosen: by quarter if every subject has the sales for it. */
-function useTrends({ subjects, reference, metric, period }: TrendChartProps, chosen?: Interval): Trends {
+function useTrends(
+  { subjects, reference, metric, period }: TrendChartProps,
+  chosen: Interval | 'auto',
+): Trends {
   const newest = useMeta().meta?.newestQuarter ?? period.to;
   return useMemo(() => {
     const quarters = stepsOf(period, 'quarter');
     const isBusy = (subject: Subject) => isSteady(seriesOf(subject, metric, quarters).points);
-    const interval = chosen ?? (subjects.every(isBusy) ? 'quarter' : 'year');
+    const interval = chosen !== 'auto' ? chosen : subjects.every(isBusy) ? 'quarter' : 'year';
     const steps = stepsOf(period, interval);
     return {
       interval,
@@ -48,7 +52,7 @@ function useTrends({ subjects, reference, metric, period }: TrendChartProps, cho
 export function TrendChart(props: TrendChartProps) {
   const [t, format, textOf] = [useMessages(trendMessages), useFormat(), useLevelText()];
   const title = useMessages(termMessages).measure('median', props.metric);
-  const [chosen, choose] = useState<Interval>();
+  const [{ interval: chosen }, choose] = useChartChoices();
   const [showsTable, setShowsTable] = useState(false);
   const trends = useTrends(props, chosen);
   const { interval, steps, series, reference, fillingFrom } = trends;
@@ -95,7 +99,11 @@ export function TrendChart(props: TrendChartProps) {
           aria-expanded={showsTable}
           onPress={() => setShowsTable(!showsTable)}
         />
-        <Button kind="plain" label={t.by[otherInterval]} onPress={() => choose(otherInterval)} />
+        <Button
+          kind="plain"
+          label={t.by[otherInterval]}
+          onPress={() => choose({ interval: otherInterval })}
+        />
       </Row>
       {showsTable && <FigureTable label={title} corner={t.tableHelp} columns={columns} rows={rows} />}
     </Column>

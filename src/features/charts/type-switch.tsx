@@ -1,5 +1,5 @@
 import { rollups, sum } from 'd3-array';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { PropertyType } from '@/domain/transaction';
 import { sortedBy } from '@/domain/trends/ordering';
 import { rowsByType, type SaleSet } from '@/domain/trends/sale-set';
@@ -8,6 +8,7 @@ import { mapMessages } from '@/i18n/messages/map';
 import { termMessages } from '@/i18n/messages/terms';
 import { Chip } from '@/ui/chips';
 import { Row } from '@/ui/layout';
+import { useChartChoices } from './chart-choices';
 
 export interface TypeChoice {
   /** Those with sales, commonest first. */
@@ -18,7 +19,8 @@ export interface TypeChoice {
 
 /** Figures over time keep to one property type: the commonest, until another is chosen. */
 export function useTypeChoice(sets: readonly SaleSet[]): TypeChoice {
-  const [chosen, choose] = useState<PropertyType>();
+  const [{ chartType: chosen }, onChange] = useChartChoices();
+  const choose = (chartType: PropertyType) => onChange({ chartType });
   const types = useMemo(() => {
     const counts = rollups(
       sets.flatMap((set) => Array.from(rowsByType(set))),

@@ -4,12 +4,15 @@ import { useMemo, useState } from 'react';
 import { useEventOnOpen } from '@/features/app-state/use-analytics';
 import { FilterButton } from '@/features/area/filter-button';
 import { useAreas } from '@/features/area/use-area';
+import { CHART_CHOICES, ChartChoicesContext } from '@/features/charts/chart-choices';
 import { usePublishedPeriod } from '@/features/charts/use-published-period';
 import { useColouringLink } from '@/features/colouring/use-colouring-store';
 import { useFilterLink } from '@/features/filter/use-filter-store';
 import { LinkNotice } from '@/features/links/link-notice';
 import { useLink } from '@/features/links/use-link';
+import { useLinkedChoices } from '@/features/links/use-linked-choices';
 import { LoadNotice } from '@/features/sales/load-notice';
+import { useResultNotes } from '@/features/sales/use-result-notes';
 import { WidenPeriodButton } from '@/features/sales/widen-period-button';
 import { ShareButton } from '@/features/share/share-button';
 import { Page, Screen } from '@/features/shell/screen';
@@ -20,6 +23,7 @@ import { Button } from '@/ui/button';
 import { RowCard } from '@/ui/card';
 import { EmptyState, Loading } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { AddDistrict } from './add-district';
 import { ComparedRow } from './compared-row';
 import { Comparison } from './comparison';
@@ -27,13 +31,15 @@ import { addressOf, MAX_COMPARED, useCompared, useCompareLink } from './use-comp
 
 export function CompareScreen() {
   const [t, format] = [useMessages(compareMessages), useFormat()];
-  useLink(useCompareLink(), useFilterLink(), useColouringLink());
+  const [charts, chooseCharts, chartsLink] = useLinkedChoices(CHART_CHOICES);
+  useLink(useCompareLink(), useFilterLink(), useColouringLink(), chartsLink);
   useEventOnOpen('compare');
   const { keys, remove } = useCompared();
   const addresses = useMemo(() => keys.map(addressOf), [keys]);
   const { load, municipalities, areas } = useAreas(addresses);
   const arrived = useMemo(() => areas.filter((area) => area !== undefined), [areas]);
   const period = usePublishedPeriod(load);
+  const notes = useResultNotes(load, arrived);
   const [isAdding, setAdding] = useState(false);
   if (isAdding) return <AddDistrict onDone={() => setAdding(false)} />;
 
@@ -73,8 +79,13 @@ export function CompareScreen() {
               </Row>
             </>
           )}
+          {!!notes && <Notice title={notes} />}
           {arrived.length < keys.length && load.pendingCount > 0 && <Loading />}
-          {period && arrived.length > 0 && <Comparison areas={arrived} period={period} />}
+          {period && arrived.length > 0 && (
+            <ChartChoicesContext value={[charts, chooseCharts]}>
+              <Comparison areas={arrived} period={period} />
+            </ChartChoicesContext>
+          )}
         </Column>
       </Page>
     </Screen>

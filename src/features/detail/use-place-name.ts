@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/features/app-state/services';
-import { useFormat } from '@/i18n/format';
-import { useMessages } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
+import { useLanguage } from '@/i18n/language';
+import { placeName } from '@/i18n/place-name';
 
 interface Address {
   municipalityCode: string;
@@ -13,15 +12,13 @@ interface Address {
 /** The names as given, at once, and with their readings when the geography has them. */
 export function usePlaceName({ municipalityCode: code, municipality, district }: Address) {
   const { geography } = useServices();
-  const [common, format] = [useMessages(commonMessages), useFormat()];
+  const language = useLanguage();
   const { data: [matchedMunicipality, matchedDistricts] = [] } = useQuery({
     queryKey: ['place', code, district],
     queryFn: () => Promise.all([geography.municipality(code), geography.matchDistricts(code, [district])]),
   });
   return {
-    municipality: format.place({ name: municipality, romaji: matchedMunicipality?.romaji ?? null }),
-    district:
-      format.place({ name: district, romaji: matchedDistricts?.[0]?.romaji ?? null }) ||
-      common.unnamedDistrict,
+    municipality: placeName({ name: municipality, romaji: matchedMunicipality?.romaji ?? null }, language),
+    district: placeName({ name: district, romaji: matchedDistricts?.[0]?.romaji ?? null }, language),
   };
 }

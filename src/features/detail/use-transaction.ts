@@ -9,6 +9,7 @@ import { addressOfId } from '@/domain/transaction-id';
 import { defineStore } from '@/features/app-state/define-store';
 import { useServices } from '@/features/app-state/services';
 import { useLive } from '@/features/app-state/use-user-data';
+import { useMunicipalities } from '@/features/sales/use-municipalities';
 import { useSales } from '@/features/sales/use-sales';
 
 export const transactionHref = (id: string): Href => ({ pathname: '/transaction/[id]', params: { id } });
@@ -52,7 +53,8 @@ export function useTransaction(id: string) {
     (known) => known?.id === id,
   );
 
-  const address = !atHand && saved ? addressOfId(id) : null;
+  const linked = !atHand && saved ? addressOfId(id) : null;
+  const address = useMunicipalities(linked ? [linked.municipalityCode] : [])?.[0] === null ? null : linked;
   const load = useSales(
     address ? [address.municipalityCode] : [],
     address

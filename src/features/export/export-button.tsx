@@ -1,8 +1,7 @@
 import { sum } from 'd3-array';
 import { quarterKey } from '@/domain/quarter';
 import type { Rows, Sales } from '@/domain/sales';
-import { describeGaps, gapsOf } from '@/features/sales/gaps';
-import { useMunicipalities } from '@/features/sales/use-municipalities';
+import { useMissingText } from '@/features/sales/use-missing-text';
 import type { SalesLoad } from '@/features/sales/use-sales';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { exportMessages } from '@/i18n/messages/export';
@@ -27,20 +26,13 @@ function* salesOf(selections: Selections) {
 
 export function ExportButton({ selections, name, load }: ExportButtonProps) {
   const [t, language] = [useMessages(exportMessages), useLanguage()];
-  const { loaded, failedCodes, period, isComplete, pendingCount } = load;
-  const unread = useMunicipalities(failedCodes);
+  const { period, isComplete, pendingCount } = load;
+  const missing = useMissingText(load);
   const rowCount = sum(selections, ({ rows }) => rows.length);
 
   function tableOf() {
     const columns = saleColumns(language);
-    if (!isComplete) {
-      const failed = failedCodes.map((code, index) => ({ name: unread?.[index]?.name ?? code, periods: [] }));
-      const missing = describeGaps(
-        [...gapsOf(loaded, ({ state }) => state === 'error'), ...failed],
-        language,
-      );
-      columns.unshift([t.headers.missing, () => missing]);
-    }
+    if (!isComplete) columns.unshift([t.headers.missing, () => missing]);
     const nameParts = period ? [name, `${quarterKey(period.from)}-${quarterKey(period.to)}`] : [name];
     return { nameParts, columns, rows: salesOf(selections), rowCount, isPartial: !isComplete };
   }

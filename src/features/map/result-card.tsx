@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Legend } from '@/features/colouring/legend';
@@ -27,14 +26,9 @@ export function ResultCard({ results, shading }: { results: Results; shading: Sh
   const [t, common] = [useMessages(mapMessages), useMessages(commonMessages)];
   const styles = useStyles();
   const hasSearched = useSearchedCodes().length > 0;
-  const { load, municipalities, count } = results;
-  const total = sum(municipalities, ({ sales }) => sales.rowCount);
-  const notes = useResultNotes(load, {
-    total,
-    matching: count,
-    unrecorded: sum(municipalities, ({ unrecordedCount }) => unrecordedCount),
-    unreadable: sum(municipalities, ({ unreadableCount }) => unreadableCount),
-  });
+  const { load, municipalities } = results;
+  const hasNoSales = municipalities.every(({ sales }) => sales.rowCount === 0);
+  const notes = useResultNotes(load, municipalities);
 
   return (
     <View style={layout.passThrough}>
@@ -54,7 +48,7 @@ export function ResultCard({ results, shading }: { results: Results; shading: Sh
             {notes}
           </Text>
         )}
-        {!!notes && total === 0 && <WidenPeriodButton load={load} />}
+        {!!notes && hasNoSales && <WidenPeriodButton load={load} />}
         {shading && <Legend shading={shading} action={shading.isCrowded && <QuantileOffer />} />}
       </View>
       <MapFooter />

@@ -3,30 +3,12 @@ import { useServices } from '@/features/app-state/services';
 import { useColouringLink } from '@/features/colouring/use-colouring-store';
 import { useFilterLink } from '@/features/filter/use-filter-store';
 import type { LinkPart } from '@/features/links/link-part';
-import { useLink, useLinkProblems } from '@/features/links/use-link';
+import { useLink } from '@/features/links/use-link';
 import type { Camera } from '@/geography/types';
-import { cameraLink, searchLink } from './map-link';
+import { cameraLink } from './camera-link';
 import { useCameraStore } from './use-camera-store';
 import { revealsPosition, useLocationStore } from './use-location-store';
-import { useSearchedCodes, useSearchStore } from './use-search-store';
-
-export function useSearchLink(): LinkPart {
-  const { geography } = useServices();
-  const searchCodes = useSearchStore((state) => state.searchCodes);
-  const alsoIgnore = useLinkProblems((state) => state.alsoIgnore);
-
-  async function searchKnown(linked: string[]) {
-    searchCodes(linked);
-    // If the list of municipalities cannot be read, the search itself will say so.
-    const known = await Promise.all(
-      linked.map((code) => geography.municipality(code).then(Boolean, () => true)),
-    );
-    if (known.every(Boolean)) return;
-    searchCodes(linked.filter((_, index) => known[index]));
-    alsoIgnore(linked.filter((_, index) => !known[index]));
-  }
-  return searchLink(useSearchedCodes(), searchKnown);
-}
+import { useSearchLink } from './use-search-link';
 
 /** The view, if someone has chosen it and it does not give the device's position away. */
 function useShareableCamera(): Camera | null {

@@ -14,7 +14,8 @@ interface SearchState {
   isStarting: boolean;
   /** The district whose list is open. */
   selected: District | null;
-  searchView: (viewport: Viewport) => Promise<Refusal | null>;
+  /** `isPrivate` hides which municipalities lie nearest, as that would give the view's centre away. */
+  searchView: (viewport: Viewport, isPrivate: boolean) => Promise<Refusal | null>;
   searchCodes: (codes: readonly string[]) => void;
   dismissRefusal: () => void;
   select: (district: District | null) => void;
@@ -23,10 +24,11 @@ interface SearchState {
 export const useSearchStore = defineStore<SearchState>(({ geography }) => (set, get) => {
   let latestSearch = 0;
 
-  async function codesIn(viewport: Viewport): Promise<string[] | Refusal> {
+  async function codesIn(viewport: Viewport, isPrivate: boolean): Promise<string[] | Refusal> {
     if (await isTooWide(geography, viewport)) return 'tooWide';
     const municipalities = await geography.municipalitiesIn(boundsOf(viewport));
-    return municipalities.length > 0 ? municipalities.map(({ code }) => code) : 'noLand';
+    const [nearest, ...others] = municipalities.map(({ code }) => code);
+    return nearest ? [nearest, ...(isPrivate ? others.sort() : others)] : 'noLand';
   }
 
   return {
@@ -34,10 +36,10 @@ export const useSearchStore = defineStore<SearchState>(({ geography }) => (set, 
     refusal: null,
     isStarting: false,
     selected: null,
-    async searchView(viewport) {
+    async searchView(viewport, isPrivate) {
       const search = ++latestSearch;
       set({ isStarting: true, refusal: null });
-      const found = await codesIn(viewport).catch((): Refusal => 'noGeography');
+      const found = await codesIn(viewport, isPrivate).catch((): Refusal => 'noGeography');
       const [codes, refusal] = typeof found === 'string' ? [get().codes, found] : [found, null];
       if (search === latestSearch) set({ codes, refusal, isStarting: false });
       return refusal;

@@ -17,7 +17,6 @@ import { useSuggestions } from './use-suggestions';
 
 interface PlacePickerProps extends PlaceQuery {
   onPick: (place: Place) => void;
-  autoFocus?: boolean;
 }
 
 const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
@@ -25,7 +24,7 @@ const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 const UNTOUCHED = { text: '', active: -1, enterCount: 0 };
 
 /** A field and its suggestions, for a `Page`. Enter takes the first, or the one that the arrow keys chose. */
-export function PlacePicker({ onPick, autoFocus = true, ...query }: PlacePickerProps) {
+export function PlacePicker({ onPick, ...query }: PlacePickerProps) {
   const [t, common] = [useMessages(placeSearchMessages), useMessages(commonMessages)];
   const [{ text, active, enterCount }, setInput] = useState(UNTOUCHED);
   const { data, error, refetch } = useSuggestions(text.trim(), query);
@@ -79,7 +78,7 @@ export function PlacePicker({ onPick, autoFocus = true, ...query }: PlacePickerP
         onSubmitEditing={() => setInput({ text, active, enterCount: enterCount + 1 })}
         // react-native-web does not know `submitBehavior` yet.
         blurOnSubmit={false}
-        autoFocus={autoFocus}
+        autoFocus
         autoCapitalize="none"
         autoComplete="off"
         spellCheck={false}

@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { Period } from '@/domain/quarter';
 import { AreaCount } from '@/features/area/area-figures';
@@ -35,12 +34,7 @@ export function RankingHeader({
 }: RankingHeaderProps) {
   const [t, common, codes] = [useMessages(rankingMessages), useMessages(commonMessages), useSearchedCodes()];
   const { loaded } = useResults(codes).load;
-  const notes = useResultNotes(load, {
-    total: sum(municipalities, ({ sales }) => sales.rowCount),
-    matching: count,
-    unrecorded: sum(municipalities, ({ unrecordedCount }) => unrecordedCount),
-    unreadable: sum(municipalities, ({ unreadableCount }) => unreadableCount),
-  });
+  const notes = useResultNotes(load, municipalities);
 
   return (
     <Column gap={8}>

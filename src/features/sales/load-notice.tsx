@@ -5,15 +5,14 @@ import { commonMessages } from '@/i18n/messages/common';
 import { resultMessages } from '@/i18n/messages/results';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { describeGaps, gapsOf } from './gaps';
-import { useMunicipalities } from './use-municipalities';
+import { useMissingText } from './use-missing-text';
 import { useRefreshSales, type SalesLoad } from './use-sales';
 
 /** Says what a load lacks and why, with Retry. Shows nothing when all is well. */
 export function LoadNotice({ load, floating }: { load: SalesLoad; floating?: boolean }) {
   const [t, common, language] = [useMessages(resultMessages), useMessages(commonMessages), useLanguage()];
   const refresh = useRefreshSales();
-  const unread = useMunicipalities(load.failedCodes);
+  const missing = useMissingText(load);
 
   const problems = load.loaded.flatMap(({ quarters }) => quarters.filter((quarter) => 'reason' in quarter));
   const reasons = [load.proxyFailure, ...problems.map(({ reason }) => reason)];
@@ -21,13 +20,6 @@ export function LoadNotice({ load, floating }: { load: SalesLoad; floating?: boo
   const isRefused = reasons.includes('unauthorised');
   if (problems.length === 0 && load.failedCodes.length === 0 && !isOffline && !isRefused) return null;
 
-  const missing = describeGaps(
-    [
-      ...gapsOf(load.loaded, ({ state }) => state === 'error'),
-      ...load.failedCodes.map((code, index) => ({ name: unread?.[index]?.name ?? code, periods: [] })),
-    ],
-    language,
-  );
   const oldest = min(problems, (problem) => (problem.state === 'expired' ? problem.fetchedAt : null));
   const detail = [
     missing && (isOffline ? t.notCached : t.missing)(missing),

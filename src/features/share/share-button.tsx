@@ -14,10 +14,9 @@ interface ShareButtonProps {
   /** By default, the address of the screen that holds the button. */
   href?: Href;
   label?: string;
-  kind?: 'plain' | 'floating';
 }
 
-export function ShareButton({ title, href, label, kind }: ShareButtonProps) {
+export function ShareButton({ title, href, label }: ShareButtonProps) {
   const [t, { appName }] = [useMessages(shareMessages), useMessages(commonMessages)];
   const linkTo = useWebLink();
   const ownHref = { pathname: `/${useSegments().join('/')}`, params: useLocalSearchParams() };
@@ -29,5 +28,5 @@ export function ShareButton({ title, href, label, kind }: ShareButtonProps) {
     );
   }
 
-  return <IconButton testID="share" icon={Share} kind={kind} label={label ?? t.share} onPress={share} />;
+  return <IconButton testID="share" icon={Share} label={label ?? t.share} onPress={share} />;
 }

@@ -4,8 +4,8 @@ import { shareMessages } from '@/i18n/messages/share';
 import { ShareButton } from './share-button';
 
 /** Shares the map's view, search, filter and colouring, from any screen. */
-export function ShareMapButton({ kind }: { kind?: 'plain' | 'floating' }) {
+export function ShareMapButton() {
   const { shareMap } = useMessages(shareMessages);
   const params = Object.assign({}, ...useMapLinkParts().map((part) => part.params));
-  return <ShareButton href={{ pathname: '/', params }} label={shareMap} kind={kind} />;
+  return <ShareButton href={{ pathname: '/', params }} label={shareMap} />;
 }

@@ -1,5 +1,5 @@
+import { distanceKm } from '../distance';
 import type { LatLng, Municipality } from '../types';
-import { distanceKm } from './distance';
 import { lettersPerCharacter } from './name-keys';
 
 // A place's score is how well its name matches, plus its weight, less a penalty for distance.

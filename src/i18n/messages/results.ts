@@ -16,6 +16,7 @@ export const resultMessages = defineMessages({
     notCached: (what: string) => `Not cached: ${what}.`,
     fetchedOn: (date: string) => `Showing data fetched on ${date}.`,
     noneReported: 'No sales were reported here in this period. The survey covers only some sales.',
+    beforeContractPrices: 'Contract prices begin in 2021.',
     unpublished: 'Nothing has been published for this period.',
     partlyUnpublished: (what: string) => `Not published yet: ${what}.`,
     allFilteredOut: (count: number) =>
@@ -39,6 +40,7 @@ export const resultMessages = defineMessages({
     notCached: (what) => `未保存：${what}。`,
     fetchedOn: (date) => `${date}に取得したデータを表示しています。`,
     noneReported: 'この期間に報告された取引はありません。調査に含まれるのは取引の一部です。',
+    beforeContractPrices: '成約価格の記録は2021年からです。',
     unpublished: 'この期間のデータは公表されていません。',
     partlyUnpublished: (what) => `未公表：${what}。`,
     allFilteredOut: (count) => `${ja.sales(count)}すべてが絞り込み条件で除外されました。`,

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { boundsOf, overlaps, type Viewport } from '@/geography/viewport';
+import { boundsOf, boundsMeet, type Viewport } from '@/geography/viewport';
 import type { MapScene, Shape } from '../map-canvas-props';
 import { piecesOf, type Path } from './piece';
 
@@ -31,7 +31,7 @@ function fitLayers(layers: readonly Shape[][], viewport: Viewport, share: number
     const drawn = layers.map((shapes) =>
       shapes.flatMap(({ key, outline }) =>
         piecesOf(outline).flatMap((piece, index) => {
-          const path = overlaps(piece.bounds, nearView) && piece.pathAt(detailZoom, cut);
+          const path = boundsMeet(piece.bounds, nearView) && piece.pathAt(detailZoom, cut);
           return path ? [{ key: `${key}/${index}`, shapeKey: key, path }] : [];
         }),
       ),

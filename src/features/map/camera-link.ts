@@ -2,7 +2,6 @@ import { readTypedNumber } from '@/domain/typed-text';
 import type { LinkPart } from '@/features/links/link-part';
 import type { Camera } from '@/geography/types';
 import { JAPAN_BOUNDS, MAX_ZOOM, MIN_ZOOM } from '@/geography/viewport';
-import { MAX_MUNICIPALITIES } from './searchable-view';
 
 const ZOOM_WHEN_UNSTATED = 13;
 const [WEST, SOUTH, EAST, NORTH] = JAPAN_BOUNDS;
@@ -24,20 +23,6 @@ export function cameraLink(camera: Camera | null, onRead: (camera: Camera) => vo
       const zoom = readBetween(params.zoom, MIN_ZOOM, MAX_ZOOM);
       onRead({ lat, lng, zoom: zoom ?? ZOOM_WHEN_UNSTATED });
       return params.zoom && zoom === null ? ['zoom'] : [];
-    },
-  };
-}
-
-export function searchLink(codes: readonly string[], onRead: (codes: string[]) => void): LinkPart {
-  return {
-    params: { municipalities: codes.join(',') || undefined },
-    apply({ municipalities }) {
-      if (!municipalities) return [];
-      const linked = Array.from(new Set(municipalities.split(',')));
-      if (linked.length > MAX_MUNICIPALITIES || !linked.every((code) => /^\d{5}$/.test(code)))
-        return ['municipalities'];
-      onRead(linked);
-      return [];
     },
   };
 }

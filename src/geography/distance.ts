@@ -1,4 +1,4 @@
-import type { LatLng } from '../types';
+import type { LatLng } from './types';
 
 const KM_PER_DEGREE = 111.2;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { Schema } from 'yup';
 import { readForm } from '@/features/forms/form-rules';
-import { formLink } from '@/features/links/form-link';
-import type { LinkPart } from '@/features/links/link-part';
+import { formLink } from './form-link';
+import type { LinkPart } from './link-part';
 
 /** A screen's own choices, with the part that keeps them in its address. Each field of `schema` needs a default. */
 export function useLinkedChoices<Choices extends Record<keyof Choices, string>>(
