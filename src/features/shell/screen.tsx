@@ -52,7 +52,7 @@ export function Screen({ title, subtitle, actions, footer, origin, children }: S
           <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
             {title}
           </Text>
-          <Row wrap gap={0} style={styles.subtitle}>
+          <Row wrap gap={0} style={{ columnGap: 8 }}>
             {!!subtitle && (
               <Text variant="detail" tone="secondary" numberOfLines={2} style={layout.shrink}>
                 {subtitle}
@@ -93,7 +93,6 @@ const useStyles = themedStyles((theme) => ({
   header: { paddingLeft: PAGE_MARGIN, paddingRight: 6, paddingTop: 14, paddingBottom: 10 },
   headerWithBack: { paddingLeft: 2 },
   titles: { outlineWidth: 0, outlineStyle: 'solid' },
-  subtitle: { columnGap: 8 },
   footer: {
     gap: 8,
     paddingHorizontal: PAGE_MARGIN,
