@@ -1,8 +1,21 @@
 import type { Filter } from './filter';
+import { groupRows } from './group-rows';
 import type { MlitField } from './mlit-row';
-import { readNumber, readPeriod, readPrice, readType } from './read-field';
+import { yearOf } from './quarter';
+import {
+  readArea,
+  readNumber,
+  readPeriod,
+  readPrice,
+  readTotalFloorArea,
+  readType,
+  readYear,
+  type Measure,
+} from './read-field';
 import type { Rows, Sales } from './sales';
-import { columnOf, type NumberColumn } from './sales-columns';
+import { judged, sieveByCase, sieveOf, type Judged, type Sieve, type Verdict } from './sieve';
+import { buildingAge, type PropertyType } from './transaction';
+import { floorAreaOf, landAreaOf } from './unit-price';
 import { floorPlansOf, isAuctionOrRelatedParty, structuresOf, usesOf, zonesOf } from './vocabulary';
 
 export interface Selection {
@@ -14,93 +27,89 @@ export interface Selection {
   unreadableCount: number;
 }
 
-/** `null` when the row does not record what was asked. */
-type Verdict = boolean | null;
+/** `null` where the filter sets no limit. */
+type Range = ((value: number | null) => Verdict) | null;
 
-const typesOf = (text: string) => [readType(text)];
+const NEVER_RECORDED: Judged = { verdicts: [null], codes: '' };
 
-/** The rows still in the running. Each condition visits only those that the ones before it left. */
-class Candidates {
-  /** A row that lacks a field stays in as its complement (`~row`), so that later conditions can still fail it. */
-  readonly rows: number[];
-
-  constructor(
-    private readonly sales: Sales,
-    among: Rows,
-  ) {
-    this.rows = among.slice();
-  }
-
-  /** Judges each distinct value of a field once. */
-  keepValues<T>(field: MlitField, reader: (text: string) => T, judge: (value: T) => Verdict) {
-    const verdicts = this.sales.values(field, reader).map(judge);
-    if (verdicts.every(Boolean)) return;
-    const { rows } = this;
-    const codes = this.sales.codes(field);
-    let kept = 0;
-    for (let index = 0, count = rows.length; index < count; index++) {
-      const entry = rows[index]!;
-      const row = entry < 0 ? ~entry : entry;
-      const verdict = verdicts[codes[row]!];
-      if (verdict !== false) rows[kept++] = verdict ? entry : ~row;
-    }
-    rows.length = kept;
-  }
-
-  keepAnyOf<T>(field: MlitField, groupsOf: (text: string) => T[] | null, wanted: readonly T[]) {
-    if (wanted.length === 0) return;
-    this.keepValues(field, groupsOf, (groups) => groups && groups.some((group) => wanted.includes(group)));
-  }
-
-  keepBetween(name: NumberColumn, min: number | null, max: number | null) {
-    if (min === null && max === null) return;
-    const { rows } = this;
-    const [column, low, high] = [columnOf(this.sales, name), min ?? -Infinity, max ?? Infinity];
-    let kept = 0;
-    for (let index = 0, count = rows.length; index < count; index++) {
-      const entry = rows[index]!;
-      const row = entry < 0 ? ~entry : entry;
-      const value = column[row]!;
-      // NaN, an unrecorded value, is neither outside the range nor inside it.
-      if (!(value < low || value > high)) rows[kept++] = value >= low ? entry : ~row;
-    }
-    rows.length = kept;
-  }
+function between(min: number | null, max: number | null): Range {
+  if (min === null && max === null) return null;
+  const [low, high] = [min ?? -Infinity, max ?? Infinity];
+  return (value) => (value === null ? null : value >= low && value <= high);
 }
+
+const rowsByType = (sales: Sales) =>
+  groupRows(sales, sales.allRows(), 'Type', sales.values('Type', readType));
+
+/** Most filters name one type, so rows are indexed by type as they arrive, and that costs no pass later. */
+function typeSieve(sales: Sales, types: readonly PropertyType[]): Sieve | null {
+  const index = sales.derived(rowsByType);
+  if (types.length === 0) return null;
+  const sieve = sieveOf(judged(sales, 'Type', readType, (type) => types.includes(type)));
+  return (rows, unrecorded) =>
+    types.length === 1 && rows === sales.allRows() ? (index.get(types[0]!) ?? []) : sieve(rows, unrecorded);
+}
+
+function areaSieve(sales: Sales, areaOf: typeof floorAreaOf, range: Range): Sieve | null {
+  if (!range) return null;
+  const judge = (measure: Measure | null) => range(measure && measure.value);
+  const area = judged(sales, 'Area', readArea, judge);
+  const total = judged(sales, 'TotalFloorArea', readTotalFloorArea, judge);
+  const byType = sales.values('Type', readType).map((type) => areaOf(type, area, total) ?? NEVER_RECORDED);
+  return sieveByCase(sales, 'Type', byType);
+}
+
+function ageSieve(sales: Sales, range: Range): Sieve | null {
+  if (!range) return null;
+  const byYear = new Map<number, Judged>();
+  const byPeriod = sales.values('Period', readPeriod).map((quarter) => {
+    const sold = yearOf(quarter ?? 0);
+    const judge = (built: number | null) => (built === null ? null : range(buildingAge(sold, built)));
+    if (!byYear.has(sold)) byYear.set(sold, judged(sales, 'BuildingYear', readYear, judge));
+    return byYear.get(sold)!;
+  });
+  return sieveByCase(sales, 'Period', byPeriod);
+}
+
+/** Those that usually leave fewest rows come first, since each visits only what the last one left. */
+function sievesFor(sales: Sales, filter: Filter): Sieve[] {
+  const where = <T>(field: MlitField, reader: (text: string) => T, judge: ((value: T) => Verdict) | null) =>
+    judge && sieveOf(judged(sales, field, reader, judge));
+  const anyOf = <T>(field: MlitField, groupsOf: (text: string) => T[] | null, wanted: readonly T[]) =>
+    wanted.length > 0
+      ? where(field, groupsOf, (groups) => groups && groups.some((group) => wanted.includes(group)))
+      : null;
+  return [
+    typeSieve(sales, filter.types),
+    where('Period', readPeriod, filter.period && between(filter.period.from, filter.period.to)),
+    anyOf('FloorPlan', floorPlansOf, filter.floorPlans),
+    anyOf('CityPlanning', zonesOf, filter.zones),
+    where('TradePrice', readPrice, between(filter.priceMin, filter.priceMax)),
+    anyOf('Structure', structuresOf, filter.structures),
+    anyOf('Use', usesOf, filter.uses),
+    where('Breadth', readNumber, between(filter.roadWidthMin, null)),
+    areaSieve(sales, landAreaOf, between(filter.landAreaMin, filter.landAreaMax)),
+    areaSieve(sales, floorAreaOf, between(filter.floorAreaMin, filter.floorAreaMax)),
+    ageSieve(sales, between(filter.ageMin, filter.ageMax)),
+    where('Remarks', isAuctionOrRelatedParty, filter.marketOnly ? (isOffMarket) => !isOffMarket : null),
+  ].filter((sieve) => sieve !== null);
+}
+
+const readabilitySieves = (sales: Sales): Sieve[] => [
+  sieveOf(judged(sales, 'TradePrice', readPrice, (price) => price !== null)),
+  sieveOf(judged(sales, 'Period', readPeriod, (quarter) => quarter !== null)),
+];
 
 /** The category is not looked at: `sales` holds only one. */
 export function applyFilter(sales: Sales, filter: Filter, among = sales.allRows()): Selection {
-  const { period, roadWidthMin } = filter;
-  const candidates = new Candidates(sales, among);
-  candidates.keepValues('TradePrice', readPrice, (price) => price !== null);
-  candidates.keepValues('Period', readPeriod, (quarter) => quarter !== null);
-  const unreadableCount = among.length - candidates.rows.length;
-
-  if (period) {
-    candidates.keepValues(
-      'Period',
-      readPeriod,
-      (at) => at === null || (at >= period.from && at <= period.to),
-    );
+  const readable = sales.derived(readabilitySieves).reduce((rows, sieve) => sieve(rows, []), among);
+  let rows = readable;
+  let unrecorded: Rows = [];
+  for (const sieve of sievesFor(sales, filter)) {
+    const lacking: number[] = [];
+    rows = sieve(rows, lacking);
+    // A row that lacks one field can still fail on another.
+    unrecorded = sieve(unrecorded, lacking).concat(lacking);
   }
-  candidates.keepAnyOf('Type', typesOf, filter.types);
-  candidates.keepBetween('priceYen', filter.priceMin, filter.priceMax);
-  candidates.keepAnyOf('FloorPlan', floorPlansOf, filter.floorPlans);
-  candidates.keepAnyOf('Structure', structuresOf, filter.structures);
-  candidates.keepAnyOf('Use', usesOf, filter.uses);
-  candidates.keepAnyOf('CityPlanning', zonesOf, filter.zones);
-  candidates.keepBetween('landAreaSqm', filter.landAreaMin, filter.landAreaMax);
-  candidates.keepBetween('totalFloorAreaSqm', filter.floorAreaMin, filter.floorAreaMax);
-  candidates.keepBetween('ageYears', filter.ageMin, filter.ageMax);
-  if (roadWidthMin !== null) {
-    candidates.keepValues('Breadth', readNumber, (width) => (width === null ? null : width >= roadWidthMin));
-  }
-  if (filter.marketOnly) candidates.keepValues('Remarks', isAuctionOrRelatedParty, (isOff) => !isOff);
-
-  const rows: number[] = [];
-  const entries = candidates.rows;
-  for (let index = 0, kept = 0, count = entries.length; index < count; index++) {
-    if (entries[index]! >= 0) rows[kept++] = entries[index]!;
-  }
-  return { rows, unrecordedCount: entries.length - rows.length, unreadableCount };
+  return { rows, unrecordedCount: unrecorded.length, unreadableCount: among.length - readable.length };
 }

@@ -16,7 +16,10 @@ export function groupRows<Group>(
   const codes = sales.codes(field);
   for (let index = 0, count = rows.length; index < count; index++) {
     const row = rows[index]!;
-    rowsByCode[codes[row]!]!.push(row);
+    const members = rowsByCode[codes[row]!]!;
+    // `push` is a call, which on Hermes would make this loop a third slower.
+    members[members.length] = row;
   }
-  return new Map(Array.from(grouped).filter(([, members]) => members.length > 0));
+  grouped.forEach((members, group) => members.length === 0 && grouped.delete(group));
+  return grouped;
 }

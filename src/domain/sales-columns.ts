@@ -1,14 +1,15 @@
 import type { MlitField } from './mlit-row';
 import { yearOf } from './quarter';
 import { readArea, readPeriod, readPrice, readTotalFloorArea, readType, readYear } from './read-field';
+import { codeAt } from './row-table';
 import type { Rows, Sales } from './sales';
 import { buildingAge } from './transaction';
 import { floorAreaOf, isUnitPriceAtMost, landAreaOf, SQM_PER_TSUBO, unitPrice } from './unit-price';
 
 /** Gives a row's value of `field`, through `reader`. */
 export function cellsOf<T>(sales: Sales, field: MlitField, reader: (text: string) => T): (row: number) => T {
-  const [values, codes] = [sales.values(field, reader), sales.codes(field)];
-  return (row) => values[codes[row]!]!;
+  const [values, column] = [sales.values(field, reader), sales.table.columns[field]];
+  return (row) => values[codeAt(column, row)]!;
 }
 
 function fill(sales: Sales, valueAt: (row: number) => number | null | undefined): Float64Array {
@@ -18,9 +19,9 @@ function fill(sales: Sales, valueAt: (row: number) => number | null | undefined)
 }
 
 function unitPrices(sales: Sales, publishedField: MlitField, sqmPerUnit: number): Float64Array {
-  const prices = columnOf(sales, 'priceYen');
+  const price = cellsOf(sales, 'TradePrice', readPrice);
   const [area, published] = [cellsOf(sales, 'Area', readArea), cellsOf(sales, publishedField, readPrice)];
-  return fill(sales, (row) => unitPrice(prices[row]!, area(row), published(row), sqmPerUnit));
+  return fill(sales, (row) => unitPrice(price(row) ?? NaN, area(row), published(row), sqmPerUnit));
 }
 
 const COLUMNS = {

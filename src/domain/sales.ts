@@ -1,6 +1,7 @@
 import type { MlitField, RowScope } from './mlit-row';
 import { normaliseFields, type SaleFacts } from './normalise';
 import { quarterOf } from './quarter';
+import { readAll } from './read-all';
 import { readPeriod } from './read-field';
 import { codeAt, FIRST_CODE_UNIT, rowAt, type RowTable } from './row-table';
 import type { Transaction } from './transaction';
@@ -28,9 +29,7 @@ export class Sales {
   }
 
   allRows(): Rows {
-    const rows = new Array<number>(this.rowCount);
-    for (let row = 0, count = rows.length; row < count; row++) rows[row] = row;
-    return rows;
+    return this.derived(everyRow);
   }
 
   /** For each row, its position in `values(field, …)`. */
@@ -48,7 +47,7 @@ export class Sales {
   values<T>(field: MlitField, reader: (text: string) => T): T[] {
     let byField = this.valuesByReader.get(reader);
     if (!byField) this.valuesByReader.set(reader, (byField = {}));
-    return (byField[field] ??= this.table.columns[field].values.map((value) => reader(value))) as T[];
+    return (byField[field] ??= readAll(this.table.columns[field].values, reader)) as T[];
   }
 
   /** The result of `derive`, worked out once. Kept by function, so pass a named one. */
@@ -85,6 +84,12 @@ export class Sales {
     }
     return occurrence;
   }
+}
+
+function everyRow(sales: Sales): Rows {
+  const rows = new Array<number>(sales.rowCount);
+  for (let row = 0, count = rows.length; row < count; row++) rows[row] = row;
+  return rows;
 }
 
 /** For each row, the nearest earlier one with the same period and price, or -1. */

@@ -8,14 +8,11 @@ export type AreaUnit = (typeof AREA_UNITS)[number];
 export const SQM_PER_UNIT: Record<AreaUnit, number> = { sqm: 1, tsubo: SQM_PER_TSUBO };
 
 // MLIT's `Area` is the land's, but for a condominium, where it is the floor's.
-export const landAreaOf = (type: PropertyType, area: Measure | null): Measure | null =>
+export const landAreaOf = <Area>(type: PropertyType, area: Area): Area | null =>
   type === 'condominium' ? null : area;
 
-export const floorAreaOf = (
-  type: PropertyType,
-  area: Measure | null,
-  totalFloorArea: Measure | null,
-): Measure | null => (type === 'condominium' ? area : totalFloorArea);
+export const floorAreaOf = <Area>(type: PropertyType, area: Area, totalFloorArea: Area): Area | null =>
+  type === 'condominium' ? area : totalFloorArea;
 
 /**
  * Yen for one unit of MLIT's `Area`. Dividing by a capped area overstates it, so a capped row takes
