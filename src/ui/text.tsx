@@ -8,8 +8,17 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
+/** Beyond this, the floating controls would cover the map. */
+const MAX_FONT_SCALE = 2;
+
 export function Text({ variant = 'body', tone = 'text', style, ...props }: TextProps) {
-  return <NativeText {...props} style={[styles.tabular, styles[variant], useTones()[tone], style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[styles.tabular, styles[variant], useTones()[tone], style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ ...typeScale, tabular: { fontVariant: ['tabular-nums'] } });

@@ -10,6 +10,8 @@ type CacheDocument = Partial<CacheEntry & Ledger> & { id: string };
 /** Entries by id, in the order of their use: the new content, or `undefined` for one that was only read. */
 export type Uses = ReadonlyMap<string, CacheEntry | undefined>;
 
+export const CACHE_DATABASE = 'fetch-cache';
+
 const SCHEMA: RxJsonSchema<CacheDocument> = {
   version: 1,
   primaryKey: 'id',
@@ -82,7 +84,7 @@ export class CacheDatabase {
   private open() {
     return (this.opened ??= this.storage.rxStorage
       .createStorageInstance({
-        databaseName: 'fetch-cache',
+        databaseName: CACHE_DATABASE,
         collectionName: 'entries',
         databaseInstanceToken: randomToken(),
         schema: fillWithDefaultSettings(SCHEMA),
