@@ -119,7 +119,7 @@ test('a saved check opens offline, even with the cache cleared', async ({ app, p
     expect(await app.textOf('estimate')).toBe(estimate);
     expect(await app.typedText('note')).toBe('south-facing');
   }
-  await page.goto(`${FLAT}&askingPriceYen=5000`);
+  await page.goto(`${FLAT}&askingPrice=5000`);
   const [estimate, verdict] = [await app.textOf('estimate'), await app.textOf('verdict')];
   await app.type('note', 'south-facing');
   await app.goOffline();

@@ -5,16 +5,22 @@ import { formLink } from '@/features/links/form-link';
 import type { LinkPart } from '@/features/links/link-part';
 import { BLANK_QUESTION, readCheckForm, toCheckForm } from './check-form';
 
+/** A link's prices count in ¥10,000, so its name for one does not say yen. */
+function toLinkForm(question: PriceQuestion) {
+  const { askingPriceYen: askingPrice, ...form } = toCheckForm(question, 'sqm');
+  return { ...form, askingPrice };
+}
+
 export const checkLink = (draft: PriceQuestion, onRead: (linked: PriceQuestion) => void): LinkPart =>
   formLink({
-    form: toCheckForm(draft, 'sqm'),
-    defaults: toCheckForm(BLANK_QUESTION, 'sqm'),
-    read: (form) => readCheckForm(form, 'sqm'),
+    form: toLinkForm(draft),
+    defaults: toLinkForm(BLANK_QUESTION),
+    read: ({ askingPrice, ...form }) => readCheckForm({ ...form, askingPriceYen: askingPrice }, 'sqm'),
     onRead,
   });
 
 const givenFields = (question: PriceQuestion) =>
-  Object.entries(toCheckForm(question, 'sqm')).filter(([, text]) => text !== '');
+  Object.entries(toLinkForm(question)).filter(([, text]) => text !== '');
 
 export const checkHref = (question: PriceQuestion) => ({
   pathname: '/check',
