@@ -131,6 +131,7 @@ export const ACCEPTANCE_CHECKS: Record<string, (app: Driver) => Promise<void>> =
 
   async '8. Cached ward, airplane mode'(app) {
     const count = await searchNerima(app);
+    await app.waitUntilCached();
     // Searching elsewhere first means that the ward must come from storage, not from the screen.
     await app.showArea({ ...TOKYO_STATION, zoom: 15 });
     await app.press('search-area');

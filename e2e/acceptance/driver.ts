@@ -41,6 +41,11 @@ export function createDriver(device: Device) {
       return numberIn(text);
     });
 
+  async function returnToMap() {
+    await device.press('close');
+    await see('Search this area');
+  }
+
   return {
     ...device,
     see,
@@ -59,9 +64,12 @@ export function createDriver(device: Device) {
       await device.press('transaction-row');
       await textOf('detail-price');
     },
-    async returnToMap() {
-      await device.press('close');
-      await see('Search this area');
+    returnToMap,
+    /** Settings gives the cache's size only once its writes have ended. */
+    async waitUntilCached() {
+      await device.press('open-settings');
+      await eventually(async () => assert.ok(numberIn(await textOf('cache-size')) > 0));
+      await returnToMap();
     },
   };
 }

@@ -98,6 +98,7 @@ test('after one visit the app opens offline, and shows expired sales with their 
 }) => {
   await page.goto(NERIMA_SEARCHED);
   const count = await app.resultCount();
+  await app.waitUntilCached();
   const isKept = () =>
     page.evaluate(async () => !!(await caches.match('/geo/13/13120.geodata', { ignoreVary: true })));
   await expect.poll(isKept).toBe(true);

@@ -23,7 +23,7 @@ export function CacheRow() {
   });
   const megabytes = (Math.ceil((size.data ?? 0) / 100_000) / 10).toFixed(1);
   return (
-    <ListRow title={t.cache(megabytes)} subtitle={t.cacheHelp}>
+    <ListRow testID="cache-size" title={t.cache(megabytes)} subtitle={t.cacheHelp}>
       <Button
         label={t.clearCache}
         disabled={clearing.isPending}
