@@ -1,5 +1,6 @@
 import { firm, fixed, free, loose, over, recentYearsAgo, under, type Market } from './market';
 
+const roomForTwo = over(135, 'logLand');
 const smallPlot = under(70, 'logLand');
 
 /** The tuned constants for houses and bare land. They stand on the same ground, so each learns from the other. */
@@ -11,6 +12,8 @@ export const PLOTS: Market = {
       logArea: 'logLand',
       terms: [
         loose(0.38, 'isBare'),
+        // A bare plot too large for one house goes to a developer, who pays less.
+        loose(-0.15, (homes, at) => homes.isBare[at]! * Math.min(0.5, roomForTwo(homes, at))),
         loose(-0.28, smallPlot),
         loose(-0.07, over(200, 'logLand')),
         loose(0.15, 'logRatio'),
@@ -41,7 +44,15 @@ export const PLOTS: Market = {
     {
       size: (homes, at) => 0.09 + 0.12 * homes.wear[at]!,
       reachKm: 4,
-      gaps: { logLand: 0.55, houseSize: 0.4, wear: 0.35, logRoad: 0.3, logFrontage: 0.1, yearsAgo: 0.08 },
+      gaps: {
+        logLand: 0.8,
+        isBare: 0.2,
+        houseSize: 0.4,
+        wear: 0.35,
+        logRoad: 0.3,
+        logFrontage: 0.1,
+        yearsAgo: 0.08,
+      },
       mismatches: { ratio: 0.22, zone: 0.13 },
     },
     // Plots cut from one site and sold together.
