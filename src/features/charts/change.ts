@@ -8,12 +8,15 @@ import { signedPercent, trendMessages } from '@/i18n/messages/trends';
 
 const latest = new WeakMap<DistrictResult, Period & { change: Change }>();
 
+export function knownChange(result: DistrictResult, period: Period): Change | undefined {
+  const known = latest.get(result);
+  return known?.from === period.from && known.to === period.to ? known.change : undefined;
+}
+
 /** Worked out once for each result, and shared by the map and the ranking. */
 export function districtChange(result: DistrictResult, period: Period): Change {
-  const known = latest.get(result);
-  if (known?.from === period.from && known.to === period.to) return known.change;
-  const change = likeForLike([result], period);
-  latest.set(result, { ...period, change });
+  const change = knownChange(result, period) ?? likeForLike([result], period);
+  latest.set(result, { from: period.from, to: period.to, change });
   return change;
 }
 

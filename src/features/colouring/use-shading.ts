@@ -6,6 +6,7 @@ import type { Period } from '@/domain/quarter';
 import { rampColours } from '@/domain/ramps';
 import { changeColours, classifyChanges } from '@/domain/trends/change-classes';
 import { describeBasis, districtChange } from '@/features/charts/change';
+import { useChangesKnown } from '@/features/charts/use-changes-known';
 import { usePublishedPeriod } from '@/features/charts/use-published-period';
 import { districtValue, type DistrictResult } from '@/features/sales/results';
 import type { Results } from '@/features/sales/use-results';
@@ -102,10 +103,12 @@ export const useBlankShading = (): Shading => blankShading(useColouring(), useLa
 /** `null` when there is nothing to shade. */
 export function useShading({ districts, load }: Results): Shading | null {
   const [colouring, language, period] = [useColouring(), useLanguage(), usePublishedPeriod(load)];
+  const known = useChangesKnown(districts, colouring.mode === 'change' ? period : null);
   return useMemo(() => {
     if (districts.length === 0 || !period) return null;
-    return colouring.mode === 'change'
-      ? shadeChanges(districts, colouring, period, language)
-      : shadeLevels(districts, colouring, language);
-  }, [districts, colouring, period, language]);
+    if (colouring.mode === 'level') return shadeLevels(districts, colouring, language);
+    return known.length > 0
+      ? shadeChanges(known, colouring, period, language)
+      : blankShading(colouring, language);
+  }, [districts, known, colouring, period, language]);
 }

@@ -1,50 +1,19 @@
-import { useEffect } from 'react';
-import { themes, useTheme } from '@/ui/theme';
+import { lazy, Suspense } from 'react';
+import { useTheme } from '@/ui/theme';
 import type { MapCanvasProps } from './map-canvas-props';
-import { PinFace } from './pin-face';
-import { MapMarker } from './web/map-marker';
-import { useMapLibre } from './web/use-maplibre';
-import { useShapeSource } from './web/use-shape-source';
-import './web/map.css';
+
+// MapLibre is a quarter of the code. In a file of its own, the controls and a link's search need not wait for it.
+const MapLibreCanvas = lazy(() => import('./web/maplibre-canvas'));
 
 export function MapCanvas(props: MapCanvasProps) {
-  const { districts, fills, borders, selected, pins, devicePosition, labelOf, onPinPress } = props;
-  const { container, map } = useMapLibre(props);
-  useShapeSource(map, 'districts', districts);
-  useShapeSource(map, 'borders', borders);
-  useShapeSource(map, 'selected', selected);
-
-  // Colours are feature state, so recolouring sends no geometry.
-  useEffect(() => {
-    for (const { key } of districts)
-      map?.setFeatureState({ source: 'districts', id: key }, { fill: fills.get(key) ?? null });
-  }, [map, districts, fills]);
-
   return (
     <div
-      ref={container}
       data-testid="map"
       style={{ position: 'absolute', inset: 0, zIndex: 0, background: useTheme().mapGround }}
     >
-      {map && devicePosition && (
-        <MapMarker map={map} position={devicePosition}>
-          <div className="device-dot" style={{ background: themes.light.accent, color: themes.light.card }} />
-        </MapMarker>
-      )}
-      {map &&
-        pins.map((pin) => (
-          <MapMarker key={pin.key} map={map} position={pin.position}>
-            <button
-              className="pin"
-              data-testid="pin"
-              aria-label={labelOf(pin)}
-              tabIndex={pin.isNearView ? 0 : -1}
-              onClick={() => onPinPress(pin)}
-            >
-              <PinFace count={pin.count} isMerged={pin.members.length > 1} />
-            </button>
-          </MapMarker>
-        ))}
+      <Suspense>
+        <MapLibreCanvas {...props} />
+      </Suspense>
     </div>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useServices } from '@/features/app-state/services';
 import { useShading, type Shading } from '@/features/colouring/use-shading';
@@ -18,28 +18,39 @@ import { TopControls } from './top-controls';
 import { useCameraStore } from './use-camera-store';
 import { useMapPresses } from './use-map-presses';
 import { useMapScene } from './use-map-scene';
+import { usePacedResults } from './use-paced-results';
 import { useSearchedCodes, useSearchStore } from './use-search-store';
 import { useTileCheck } from './use-tile-check';
 
+/** Points. On a phone on its side, the buttons stand beside the card, not above it. */
+const SHORT_WINDOW = 520;
+
 /** `coveredLeft` is the width, in points, of a panel that lies over the map's left side. */
 export function MapScreen({ coveredLeft = 0 }: { coveredLeft?: number }) {
-  const results = useResults(useSearchedCodes());
+  const arrived = useResults(useSearchedCodes());
+  const results = usePacedResults(arrived);
   const shading = useShading(results);
+  const { width, height } = useWindowDimensions();
+  const isShort = height < SHORT_WINDOW && width > SHORT_WINDOW;
   return (
-    <View style={layout.fill}>
+    <View style={styles.screen}>
       <SafeAreaView
         style={[StyleSheet.absoluteFill, styles.controls, layout.passThrough, { left: coveredLeft }]}
       >
         <TopControls />
         <Column fill gap={8} style={[styles.column, layout.passThrough]}>
           <LinkNotice floating />
-          <LoadNotice load={results.load} floating />
+          <LoadNotice load={arrived.load} floating />
         </Column>
-        <BottomControls load={results.load} />
-        <Column gap={8} style={[styles.column, layout.passThrough]}>
-          <RefusalNotice />
-          <ResultCard results={results} shading={shading} />
-        </Column>
+        <View style={[layout.passThrough, isShort && styles.sideBySide]}>
+          <Column fill={isShort} style={layout.passThrough}>
+            <BottomControls load={arrived.load} />
+          </Column>
+          <Column gap={8} style={[styles.column, layout.passThrough, isShort && styles.half]}>
+            <RefusalNotice />
+            <ResultCard results={results} shading={shading} />
+          </Column>
+        </View>
       </SafeAreaView>
       <ResultMap results={results} shading={shading} />
     </View>
@@ -70,7 +81,10 @@ function ResultMap({ results, shading }: { results: Results; shading: Shading | 
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
   // Above the map but before it in reading order, so that the keyboard reaches them before the pins.
   controls: { zIndex: 1 },
   column: { alignSelf: 'center', width: '100%', maxWidth: 480, paddingHorizontal: 12, paddingBottom: 4 },
+  sideBySide: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
+  half: { alignSelf: 'flex-end', width: '52%' },
 });

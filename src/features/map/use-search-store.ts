@@ -23,6 +23,8 @@ interface SearchState {
 
 export const useSearchStore = defineStore<SearchState>(({ geography }) => (set, get) => {
   let latestSearch = 0;
+  // Reads the list of municipalities now, so that the first search does not wait for that.
+  geography.municipality('').catch(() => {});
 
   async function codesIn(viewport: Viewport, isPrivate: boolean): Promise<string[] | Refusal> {
     if (await isTooWide(geography, viewport)) return 'tooWide';

@@ -4,6 +4,7 @@ import type { Period } from '@/domain/quarter';
 import { FEW_SALES } from '@/domain/statistics';
 import { ORDERS, rank } from '@/domain/trends/ordering';
 import { districtChange } from '@/features/charts/change';
+import { useChangesKnown } from '@/features/charts/use-changes-known';
 import { useColouring } from '@/features/colouring/use-colouring-store';
 import { choiceField } from '@/features/forms/form-rules';
 import { districtValue, type DistrictResult } from '@/features/sales/results';
@@ -24,12 +25,13 @@ export function useRanking(
   period: Period | null,
 ) {
   const { metric, statistic } = useColouring();
+  const known = useChangesKnown(districts, by === 'change' ? period : null);
   return useMemo(() => {
     const valueOf: Record<typeof by, (result: DistrictResult) => number | null> = {
       price: (result) => districtValue(result, metric, statistic),
       count: ({ rows }) => rows.length,
       change: (result) => period && districtChange(result, period).percent,
     };
-    return rank(districts, valueOf[by], ({ rows }) => rows.length >= FEW_SALES, order);
-  }, [districts, by, order, metric, statistic, period]);
+    return rank(known, valueOf[by], ({ rows }) => rows.length >= FEW_SALES, order);
+  }, [known, by, order, metric, statistic, period]);
 }

@@ -19,19 +19,19 @@ export interface MunicipalityResult extends MunicipalitySales, Selection {
   districts: DistrictResult[];
 }
 
-const latest = new WeakMap<Sales, { filter: Filter; result: MunicipalityResult }>();
+const latest = new WeakMap<Sales, { filterJson: string; result: MunicipalityResult }>();
 
 /** Keeps its last answer for each municipality, so that one arriving does not filter the others again. */
 export function resultOf(loaded: MunicipalitySales, filter: Filter): MunicipalityResult {
   const { municipality, sales, districtsByName } = loaded;
-  const known = latest.get(sales);
-  if (known?.filter === filter) return known.result;
+  const [known, filterJson] = [latest.get(sales), JSON.stringify(filter)];
+  if (known?.filterJson === filterJson) return known.result;
 
   const selection = applyFilter(sales, filter);
   const groups = groupRows(sales, selection.rows, 'DistrictName', districtsByName);
   const districts = Array.from(groups, ([district, rows]) => ({ district, municipality, sales, rows }));
   const result = { ...loaded, ...selection, districts };
-  latest.set(sales, { filter, result });
+  latest.set(sales, { filterJson, result });
   return result;
 }
 

@@ -1,5 +1,6 @@
 import { queryOptions, useQueries, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { FailureReason } from '@/data/transaction-source';
 import type { ProxyMeta } from '@/data/user-data-types';
 import { periodOf, type Filter } from '@/domain/filter';
@@ -28,11 +29,7 @@ export interface SalesLoad {
 const isFresh = ({ quarters }: MunicipalitySales) => quarters.every((quarter) => !('reason' in quarter));
 const hasAllRows = ({ quarters }: MunicipalitySales) => quarters.every(({ state }) => state !== 'error');
 
-const combine = (queries: UseQueryResult<MunicipalitySales>[]) => ({
-  loaded: queries.flatMap(({ data }) => data ?? []),
-  pendingCount: queries.filter(({ isFetching }) => isFetching).length,
-  hasFailed: queries.map(({ isError, data }) => isError && !data),
-});
+const dataOf = (queries: UseQueryResult<MunicipalitySales>[]) => queries.flatMap(({ data }) => data ?? []);
 
 const reloadStale = (queryClient: QueryClient) =>
   queryClient.refetchQueries({ queryKey: ['sales'], type: 'active', stale: true }, { cancelRefetch: false });
@@ -59,7 +56,7 @@ export function useSales(codes: readonly string[], wanted: Pick<Filter, 'categor
   const scopes = meta
     ? codes.map((municipalityCode) => ({ origin: meta.origin, category, municipalityCode }))
     : [];
-  const { loaded, pendingCount, hasFailed } = useQueries({
+  const queries = useQueries({
     queries: scopes.map((scope) =>
       queryOptions({
         queryKey: ['sales', scope, period],
@@ -68,8 +65,11 @@ export function useSales(codes: readonly string[], wanted: Pick<Filter, 'categor
         refetchOnMount: false,
       }),
     ),
-    combine,
   });
+  // Not through `combine`, which would copy a municipality, outlines and all, whenever its position shifts.
+  const loaded = useShallow(dataOf)(queries);
+  const pendingCount = queries.filter(({ isFetching }) => isFetching).length;
+  const hasFailed = queries.map(({ isError, data }) => isError && !data);
 
   const wasDown = useRef(false);
   useEffect(() => {

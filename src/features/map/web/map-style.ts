@@ -7,7 +7,8 @@ const line = (source: string, colour: string, width: number): LayerSpecification
   id: `${source}-line`,
   type: 'line',
   source,
-  layout: { 'line-join': 'round' },
+  // A round join takes many triangles, and shows only on a thick line.
+  layout: { 'line-join': width > 2 ? 'round' : 'miter' },
   paint: { 'line-color': colour, 'line-width': width },
 });
 
@@ -45,9 +46,12 @@ export function styleFor(theme: Theme, tileUrl: string): StyleSpecification {
     type: 'geojson',
     data: { type: 'FeatureCollection', features: [] },
     promoteId: 'key',
+    // Pixels that each tile repeats of its neighbours. The default of 128 would draw most outlines twice.
+    buffer: 8,
   };
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
       tiles: { type: 'raster', tiles: [tileUrl], tileSize: 256, minzoom: MIN_ZOOM, maxzoom: MAX_ZOOM },
       districts: shapes,

@@ -46,6 +46,8 @@ export function useMapLibre({ tileUrl, move, onSettled, onGroundPress, onTileErr
         minZoom: MIN_ZOOM - ZOOM_OFFSET,
         maxZoom: MAX_ZOOM - ZOOM_OFFSET,
         maxBounds: [...JAPAN_BOUNDS],
+        // There are no labels to fade, yet every change would be redrawn for this long.
+        fadeDuration: 0,
         maxPitch: 0,
         dragRotate: false,
         attributionControl: false,
