@@ -23,6 +23,7 @@ export class Formula {
 
   /** Each home's log price under `effects`, and how fast those move with any one effect. */
   evaluate(effects: readonly number[]): { logPrices: Float64Array; slopesOf(term: number): Float64Array } {
+    // Bare land has no floor area, so its building is worth nothing.
     const parts = this.market.parts.map(({ logArea }, part) =>
       this.addTerms(this.homes[logArea].slice(), part, effects).map((log) => Math.exp(log) || 0),
     );

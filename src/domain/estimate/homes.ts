@@ -9,6 +9,8 @@ import type { Steps } from './steps';
 const KM_PER_DEGREE = 111.195;
 /** A house this old sells much as its bare plot would. */
 const WORN_OUT_YEARS = 40;
+/** Beyond this age, a building loses no more. */
+const OLDEST_YEARS = 70;
 /** The least that the Building Standards Act lets a new house face. */
 const LEGAL_ROAD_M = 4;
 const RURAL_ZONES: (Zone | null)[] = ['urbanisationControl', 'undivided', 'quasiPlanning', 'outsidePlanning'];
@@ -41,10 +43,11 @@ function traitsOf(facts: HomeFacts, { asOf, districts }: Frame) {
     logFloor: (row) => Math.log(facts.floorAreaSqm(row) ?? NaN),
     /** From 0 for a studio, which investors buy for its rent, to 1 for a family's home. */
     forFamilies: (row) => 1 / (1 + (35 / (facts.floorAreaSqm(row) ?? Infinity)) ** 6),
+    /** The same as `logFloor` but for a constant, and 0 on bare land. */
     houseSize: (row) => Math.log((facts.floorAreaSqm(row) ?? 100) / 100),
     isBare: (row) => Number(facts.floorAreaSqm(row) === null),
     buildingYear: (row) => facts.buildingYear(row) ?? NaN,
-    decadesOld: (row) => Math.min(70, ageYears(row) ?? 0) / 10,
+    decadesOld: (row) => Math.min(OLDEST_YEARS, ageYears(row) ?? 0) / 10,
     /** From 0 when new to 1 when worn out, or with no building. */
     wear: (row) => Math.min(1, (ageYears(row) ?? Infinity) / WORN_OUT_YEARS),
 
@@ -57,6 +60,7 @@ function traitsOf(facts: HomeFacts, { asOf, districts }: Frame) {
 
     zone: (row) => codeIn(ZONES, facts.zone(row)),
     isRural: (row) => Number(RURAL_ZONES.includes(facts.zone(row))),
+    /** The floor-area ratio that the zone allows. */
     ratio: (row) => facts.floorAreaRatioPct(row) ?? NaN,
     logRatio: (row) => Math.log((facts.floorAreaRatioPct(row) || 200) / 200),
     logRoad: (row) => logMetres(facts.roadWidthM(row) ?? 5) - Math.log(5),

@@ -36,6 +36,7 @@ export function* fitPriceModel(market: Market, sold: Homes, logPrices: Float64Ar
   const deviations = readAll(sold, (homes, at) => Math.sqrt(sharedVariance(market, homes, at)));
 
   return function* (versions) {
+    // By correlation: covariance would favour the sales whose prices stray most.
     const remoteness = covariances({ homes: versions, at: 0 }).map((shared, at) => -shared / deviations[at]!);
     const nearest = lowest(remoteness, NEIGHBOUR_COUNT).sort(
       (a, b) => sold.yearsAgo[b]! - sold.yearsAgo[a]! || a - b,
