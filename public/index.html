@@ -27,6 +27,10 @@
         overflow: hidden;
         overscroll-behavior: none;
       }
+      /* English lines break between a name's romaji and its kanji, not inside the kanji. */
+      html[lang='en'] {
+        word-break: keep-all;
+      }
       #root {
         display: flex;
       }

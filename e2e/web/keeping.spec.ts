@@ -99,9 +99,9 @@ test('after one visit the app opens offline, and shows expired sales with their 
   await page.goto(NERIMA_SEARCHED);
   const count = await app.resultCount();
   await app.waitUntilCached();
-  const isKept = () =>
-    page.evaluate(async () => !!(await caches.match('/geo/13/13120.geodata', { ignoreVary: true })));
-  await expect.poll(isKept).toBe(true);
+  const isKept = (file) =>
+    page.evaluate(async (url) => !!(await caches.match(url, { ignoreVary: true })), `/geo/${file}.geodata`);
+  for (const file of ['index', 'places/index', '13/13120']) await expect.poll(() => isKept(file)).toBe(true);
 
   await backend.close();
   const session = await page.context().newCDPSession(page);
@@ -111,6 +111,14 @@ test('after one visit the app opens offline, and shows expired sales with their 
   await app.see('Offline – showing cached results');
   expect(await app.resultCount()).toBe(count);
   await expect(page.getByTestId('load-notice')).toContainText(/Showing data fetched on \d+ \w+ \d{4}/);
+
+  await app.press('open-place-search');
+  await app.type('place-query', 'nerima');
+  await app.press('place');
+  await expect(page.getByTestId('load-notice')).toContainText(/Not cached: .* and \d+ more/);
+  await expect(page.getByTestId('result-count')).toHaveText(
+    `${count.toLocaleString('en')} transactions (partial)`,
+  );
 });
 
 test('deleting the default scheme asks first, and brings back the built-in one', async ({ page, app }) => {

@@ -8,7 +8,13 @@ test('the address follows the view and the filter, and brings both back', async 
   await page.getByRole('region', { name: 'Map' }).press('ArrowRight');
   await expect(page).toHaveURL(/lng=139\.628\d*&zoom=14&municipalities=13120&types=land$/);
 
+  const address = page.url();
+  await app.press('open-settings');
   await page.reload();
+  await app.returnToMap();
+  await expect(page).toHaveURL(address);
+
+  await page.goto(address);
   expect(await app.resultCount()).toBe(count);
   expect(await app.isChosen('Land')).toBe(true);
 });
@@ -49,6 +55,8 @@ test("a transaction's link opens it, and the browser's Back retraces the screens
 
   await page.goBack();
   await expect(page.getByTestId('area-count')).toBeVisible();
+  await app.returnToMap();
+  await expect(page).toHaveURL(/\/\?lat=[^&]+&lng=[^&]+&zoom=14&municipalities=13120$/);
 });
 
 test('a link with broken parts names them, and uses the rest', async ({ page, app }) => {

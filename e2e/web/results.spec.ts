@@ -42,7 +42,7 @@ test("the municipality's name opens the list of all its districts", async ({ pag
 test('a period that runs past the records says so', async ({ page }) => {
   const [newest, next] = [quarterKey(sampleNewestQuarter()), quarterKey(sampleNewestQuarter() + 1)];
   for (const [query, note] of [
-    [`from=${newest}&to=${next}`, `Not published yet: 練馬区 (${next.replace('Q', ' Q')}).`],
+    [`from=${newest}&to=${next}`, `Not published yet: Tokyo 東京都 (${next.replace('Q', ' Q')}).`],
     [`from=${next}&to=${next}`, 'Nothing has been published for this period.'],
     ['category=02&from=2019Q1&to=2019Q4', 'Contract prices begin in 2021.'],
   ]) {

@@ -42,7 +42,9 @@ test('a failed year is named, leaves the rest usable, and is all that Retry fetc
   const year = yearOf(sampleNewestQuarter()) - 3;
   backend.standIn.fault = (call) => (call.year === year ? 'server-error' : null);
   await page.goto(`${NERIMA_SEARCHED}&from=${year}Q3&to=${year + 1}Q4`);
-  await expect(page.getByTestId('load-notice')).toContainText(`Missing: 練馬区 (${year} Q3 – ${year} Q4).`);
+  await expect(page.getByTestId('load-notice')).toContainText(
+    `Missing: Nerima-ku 練馬区 (${year} Q3 – ${year} Q4).`,
+  );
   await expect(page.getByTestId('result-count')).toHaveText(/^[1-9]\d+ transactions \(partial\)$/);
 
   backend.standIn.fault = null;
@@ -60,7 +62,7 @@ for (const [what, body] of [
   test(`a reply that is ${what} fails only its own municipality`, async ({ page }) => {
     await page.route('**/api/transactions/13119?*', (route) => route.fulfill({ body }));
     await page.goto(`${NERIMA_SEARCHED},13119`);
-    await expect(page.getByTestId('load-notice')).toContainText('Missing: 板橋区.');
+    await expect(page.getByTestId('load-notice')).toContainText('Missing: Itabashi-ku 板橋区.');
     await expect(page.getByTestId('pin').first()).toBeAttached();
   });
 }
@@ -112,6 +114,24 @@ test("the map's type chips are the filter's, and a closed sheet keeps what was t
   await app.type('priceMin', '1億2000');
   await app.see('Enter a price such as 5000, 5000万 or 1.2億.');
   await app.returnToMap();
+  await app.choose('Condominium');
   await app.press('open-filter');
+  expect(await app.isChosen('Used condominium')).toBe(true);
   expect(await app.typedText('priceMin')).toBe('1億2000');
+});
+
+test('what could not be fetched offline is fetched once the connection is back', async ({
+  page,
+  app,
+  context,
+}) => {
+  await page.goto(NERIMA_SEARCHED);
+  const twoYears = await app.resultCount();
+  await app.goOffline();
+  await app.press('open-filter');
+  await app.choose('5 years');
+  await app.press('apply-filter');
+  await app.see('Offline – showing cached results');
+  await context.setOffline(false);
+  expect(await app.resultCount()).toBeGreaterThan(twoYears);
 });

@@ -14,6 +14,7 @@ test.describe('on a Japanese device', () => {
     await app.choose('English');
     await page.goto(`${KIKUMORI}?types=condominium`);
     expect(await app.textOf('transaction-row')).toMatch(/^¥[\d,]+.*\/tsubo.*\d tsubo.*Condominium/s);
+    await app.see('Average price per tsubo');
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('Kikumori 菊森');
   });
 });

@@ -1,3 +1,9 @@
+import { INDEX_PATH } from '@/geography/file-formats';
+import { PLACE_INDEX_PATH } from '@/geography/places/index-formats';
+
+/** The service worker stores the geography that passes through it. */
+const keep = (url: string) => void fetch(url).catch(() => {});
+
 /** Lets the web app open offline after one visit. Browsers allow this only over https and on localhost. */
 export function enableOfflineUse(): void {
   if (!('serviceWorker' in navigator)) return;
@@ -11,12 +17,15 @@ export function enableOfflineUse(): void {
     for (const { name, workerStart } of entries.getEntries() as PerformanceResourceTiming[]) {
       if (!name.includes('/geo/') || workerStart > 0 || seen.has(name)) continue;
       seen.add(name);
-      fetch(name).catch(() => {});
+      keep(name);
     }
   });
   navigator.serviceWorker.addEventListener(
     'controllerchange',
-    () => observer.observe({ type: 'resource', buffered: true }),
+    () => {
+      observer.observe({ type: 'resource', buffered: true });
+      for (const path of [INDEX_PATH, PLACE_INDEX_PATH]) keep(`/geo/${path}`);
+    },
     { once: true },
   );
 }

@@ -51,9 +51,17 @@ export function createGeography(read: GeographyReader): Geography {
     return { sure, unsure };
   }
 
-  async function thoseMeeting(view: Bounds, candidates: Municipality[]): Promise<Municipality[]> {
-    const outlines = await Promise.all(candidates.map(({ code }) => municipalityOutline(code)));
-    return candidates.filter((_, at) => outlineMeets(outlines[at]!, view));
+  /** One whose outline cannot be read counts by its bounds, so that a neighbour never stops an offline search. */
+  async function thoseMeeting(view: Bounds, candidates: Municipality[], ifUnread = true) {
+    const meets = await Promise.all(
+      candidates.map(({ code }) =>
+        municipalityOutline(code).then(
+          (outline) => outlineMeets(outline, view),
+          () => ifUnread,
+        ),
+      ),
+    );
+    return candidates.filter((_, at) => meets[at]);
   }
 
   async function municipalitiesIn(view: Bounds): Promise<Municipality[]> {
@@ -77,7 +85,8 @@ export function createGeography(read: GeographyReader): Geography {
     municipalitiesIn,
     hasMoreMunicipalitiesThan,
     async municipalityAt(point) {
-      return (await municipalitiesIn(pointBounds(point)))[0] ?? null;
+      const { sure, unsure } = await candidatesIn(pointBounds(point));
+      return sure[0] ?? (await thoseMeeting(pointBounds(point), unsure, false))[0] ?? null;
     },
     async matchDistricts(code, names) {
       return (await loadFile(code)).match(names);

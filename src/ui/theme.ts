@@ -47,7 +47,7 @@ const dark: Theme = {
   shadow: '0 1px 3px rgba(0, 0, 0, 0.5), 0 4px 16px rgba(0, 0, 0, 0.4)',
   mapGround: '#101214',
   mapLand: '#1D1F23',
-  mapDistrictLine: '#151618',
+  mapDistrictLine: 'rgba(21, 22, 24, 0.45)',
   mapBorder: '#D5D8DE',
   series: ['#9DB5FF', '#F0913A', '#1FB58C', '#F3F3F1'],
 };

@@ -39,6 +39,7 @@ export async function openServices({ source, proxy, readGeography, tileUrl, webU
           gcTime: 0,
           structuralSharing: false,
           refetchOnWindowFocus: false,
+          refetchOnReconnect: true,
         },
       },
     }),

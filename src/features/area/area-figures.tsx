@@ -1,10 +1,9 @@
 import { FEW_SALES } from '@/domain/statistics';
 import { useColouring } from '@/features/colouring/use-colouring-store';
 import { useCountText } from '@/features/sales/use-count-text';
-import { useFillingNote } from '@/features/sales/use-filling-note';
 import type { SalesLoad } from '@/features/sales/use-sales';
+import { useScopeCaptions } from '@/features/sales/use-scope-captions';
 import { useStatisticText } from '@/features/sales/use-statistic-text';
-import { useFormat } from '@/i18n/format';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/area';
 import { termMessages } from '@/i18n/messages/terms';
@@ -14,15 +13,13 @@ import { Text } from '@/ui/text';
 import type { Area } from './use-area';
 
 export function AreaCount({ count, load, testID }: { count: number; load: SalesLoad; testID: string }) {
-  const format = useFormat();
-  const fillingNote = useFillingNote(load.period);
   return (
     <Column>
       <Text testID={testID} variant="heading">
         {useCountText(count, load)}
       </Text>
       <Row wrap gap={0} style={{ columnGap: 10 }}>
-        {[load.period && format.period(load.period), fillingNote].filter(Boolean).map((note) => (
+        {useScopeCaptions(load.period).map((note) => (
           <Text key={note} variant="caption" tone="secondary" style={layout.shrink}>
             {note}
           </Text>

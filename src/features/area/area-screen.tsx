@@ -103,7 +103,11 @@ export function AreaScreen() {
         }
         renderItem={({ item, index }) => (
           <CardSlice index={index} count={rows.length}>
-            <SaleRow sales={area!.sales} row={item} showsDistrict={name === undefined} />
+            <SaleRow
+              sales={area!.sales}
+              row={item}
+              districtsByName={area!.district ? undefined : area!.districtsByName}
+            />
           </CardSlice>
         )}
       />

@@ -9,7 +9,7 @@ import type { Shading } from './use-shading';
 
 /** About as many characters of labels as fit side by side on a narrow phone. */
 const CHARACTERS_ACROSS = 38;
-const LABEL_WIDTH = 96;
+const LABEL_WIDTH = 84;
 
 interface LegendProps {
   shading: Pick<Shading, 'title' | 'colours' | 'labels' | 'note'>;

@@ -8,6 +8,8 @@ import { formLink } from '@/features/links/form-link';
 import type { LinkPart } from '@/features/links/link-part';
 import { BUILT_IN_COLOURING_FORM, readColouringForm, toColouringForm } from './colouring-form';
 
+const BUILT_IN = { sqm: BUILT_IN_COLOURING, tsubo: { ...BUILT_IN_COLOURING, metric: UNIT_METRIC.tsubo } };
+
 interface ColouringState {
   /** `null` follows the default scheme. */
   chosen: Colouring | null;
@@ -27,7 +29,8 @@ export function useDefaultScheme(): Named<Colouring> | undefined {
 
 export function useColouring(): Colouring {
   const defaultScheme = useDefaultScheme();
-  return useColouringStore((state) => state.chosen) ?? defaultScheme?.value ?? BUILT_IN_COLOURING;
+  const builtIn = BUILT_IN[useSetting('areaUnit')];
+  return useColouringStore((state) => state.chosen) ?? defaultScheme?.value ?? builtIn;
 }
 
 /** The colouring's metric if it is a unit price, and otherwise the price per the chosen area unit. */

@@ -2,10 +2,11 @@ import { useMemo } from 'react';
 import { similarSales } from '@/domain/estimate/similar-sales';
 import { FIRST_QUARTER } from '@/domain/mlit-row';
 import { MAX_PERIOD_QUARTERS, periodEnding, quarterOf, type Period, type Quarter } from '@/domain/quarter';
-import type { Rows, Sales } from '@/domain/sales';
+import type { Rows } from '@/domain/sales';
 import type { Transaction } from '@/domain/transaction';
 import { useMeta } from '@/features/app-state/use-meta';
 import { LoadNotice } from '@/features/sales/load-notice';
+import type { MunicipalitySales } from '@/features/sales/municipality-sales';
 import { useSales } from '@/features/sales/use-sales';
 import { useFormat } from '@/i18n/format';
 import { useMessages } from '@/i18n/language';
@@ -44,7 +45,7 @@ export function SimilarSales({ transaction }: { transaction: Transaction }) {
       <LoadNotice load={load} />
       {!history && load.pendingCount > 0 && <Loading />}
       {history && rows?.length ? (
-        <SimilarRows sales={history.sales} rows={rows} period={publishedPeriodOf(history)} />
+        <SimilarRows history={history} rows={rows} />
       ) : (
         load.isComplete && <Notice title={rows ? t.noneSimilar : t.notInRecords} />
       )}
@@ -52,16 +53,16 @@ export function SimilarSales({ transaction }: { transaction: Transaction }) {
   );
 }
 
-export function SimilarRows({ sales, rows, period }: { sales: Sales; rows: Rows; period: Period }) {
+export function SimilarRows({ history, rows }: { history: MunicipalitySales; rows: Rows }) {
   const [t, format] = [useMessages(detailMessages), useFormat()];
   return (
     <Column gap={6} testID="similar-sales">
       <Text variant="caption" tone="secondary">
-        {t.similarHelp(format.period(period))}
+        {t.similarHelp(format.period(publishedPeriodOf(history)))}
       </Text>
       <RowCard>
         {rows.map((row) => (
-          <SaleRow key={row} sales={sales} row={row} showsDistrict />
+          <SaleRow key={row} {...history} row={row} />
         ))}
       </RowCard>
     </Column>

@@ -1,6 +1,6 @@
 import { PRICE_CATEGORIES } from '@/domain/mlit-row';
 import { PROPERTY_TYPES } from '@/domain/transaction';
-import { readTypedPrice } from '@/domain/typed-text';
+import { readTypedNumber, readTypedPrice } from '@/domain/typed-text';
 import { FLOOR_PLANS, STRUCTURES, USES, ZONES } from '@/domain/vocabulary';
 import { RangeFields, type FormProps } from '@/features/forms/range-fields';
 import { useFormat } from '@/i18n/format';
@@ -47,6 +47,13 @@ function ChipSection<Name extends ListName>({
   );
 }
 
+/** Typed in m², and said back in tsubo. */
+function AreaFields(props: FormProps<FilterForm> & { name: 'floorArea' | 'landArea' }) {
+  const [t, format] = [useMessages(filterMessages), useFormat()];
+  const inTsubo = (text: string) => (text.trim() ? format.area(readTypedNumber(text), 'tsubo') : undefined);
+  return <RangeFields {...props} title={t[props.name]} unit={format.unit.sqm} hintOf={inTsubo} />;
+}
+
 /** What a home buyer asks first. */
 export function MainFilterFields(props: FormProps<FilterForm>) {
   const [t, terms, format] = [useMessages(filterMessages), useMessages(termMessages), useFormat()];
@@ -57,7 +64,7 @@ export function MainFilterFields(props: FormProps<FilterForm>) {
       <RangeFields {...props} name="price" title={t.price} unit={t.priceUnit} hintOf={priceHint} />
       <PeriodFields {...props} />
       <ChipSection {...props} name="floorPlans" options={FLOOR_PLANS} labelOf={terms.floorPlan} />
-      <RangeFields {...props} name="floorArea" title={t.floorArea} unit={format.unit.sqm} />
+      <AreaFields {...props} name="floorArea" />
       <RangeFields {...props} name="age" title={t.age} unit={t.ageUnit} inputMode="numeric" />
     </>
   );
@@ -68,14 +75,14 @@ const FOLDED = ['landAreaMin', 'landAreaMax', 'structures', 'uses', 'roadWidthMi
 
 export function MoreFilterFields(props: FormProps<FilterForm>) {
   const { form, errors, onChange } = props;
-  const [t, terms, format] = [useMessages(filterMessages), useMessages(termMessages), useFormat()];
+  const [t, terms] = [useMessages(filterMessages), useMessages(termMessages)];
   const [common, errorText] = [useMessages(commonMessages), useMessages(inputErrorMessages)];
   return (
     <Fold
       label={common.more}
       hasContent={FOLDED.some((name) => String(form[name]) !== String(BLANK_FILTER_FORM[name]))}
     >
-      <RangeFields {...props} name="landArea" title={t.landArea} unit={format.unit.sqm} />
+      <AreaFields {...props} name="landArea" />
       <ChipSection
         {...props}
         name="structures"
@@ -90,6 +97,7 @@ export function MoreFilterFields(props: FormProps<FilterForm>) {
           unit="m"
           inputMode="decimal"
           value={form.roadWidthMin}
+          onSubmitEditing={props.onSubmit}
           onChangeText={(roadWidthMin) => onChange({ roadWidthMin })}
           error={errors.roadWidthMin && errorText[errors.roadWidthMin]}
         />

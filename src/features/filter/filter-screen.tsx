@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 import { MAX_PRESETS } from '@/data/user-data-types';
-import type { Filter } from '@/domain/filter';
-import { defineStore } from '@/features/app-state/define-store';
 import { useServices } from '@/features/app-state/services';
 import { useAnalytics } from '@/features/app-state/use-analytics';
 import { NamedListSection } from '@/features/forms/named-list-section';
@@ -12,34 +10,23 @@ import { filterMessages } from '@/i18n/messages/filter';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { MainFilterFields, MoreFilterFields } from './filter-fields';
-import { BLANK_FILTER_FORM, readFilterForm, toFilterForm, type FilterForm } from './filter-form';
+import { BLANK_FILTER_FORM, readFilterForm, toFilterForm } from './filter-form';
 import { MatchCount } from './match-count';
+import { useFilterDraft } from './use-filter-draft';
 import { useFilterStore } from './use-filter-store';
-
-interface DraftState {
-  draft: { form: FilterForm; of: Filter } | null;
-  setDraft: (form: FilterForm, of: Filter) => void;
-}
-
-/** What was typed outlives the sheet, so that a stray swipe loses nothing. */
-const useDraftStore = defineStore<DraftState>(() => (set) => ({
-  draft: null,
-  setDraft: (form, of) => set({ draft: { form, of } }),
-}));
 
 export function FilterScreen() {
   const t = useMessages(filterMessages);
   const track = useAnalytics();
   const { presets } = useServices().userData;
-  const { filter: applied, changeFilter } = useFilterStore((state) => state);
-  const { draft, setDraft } = useDraftStore((state) => state);
-  const form = useMemo(() => (draft?.of === applied ? draft.form : toFilterForm(applied)), [draft, applied]);
+  const changeFilter = useFilterStore((state) => state.changeFilter);
+  const { form, onChange, discard } = useFilterDraft();
   const { value: filter, errors } = useMemo(() => readFilterForm(form), [form]);
-  const onChange = (change: Partial<FilterForm>) => setDraft({ ...form, ...change }, applied);
 
   function apply() {
     if (!filter) return;
     changeFilter(filter);
+    discard();
     track('filter');
     goBack();
   }
@@ -69,8 +56,8 @@ export function FilterScreen() {
   return (
     <Screen title={t.title} footer={footer}>
       <Page>
-        <MainFilterFields form={form} errors={errors} onChange={onChange} />
-        <MoreFilterFields form={form} errors={errors} onChange={onChange} />
+        <MainFilterFields form={form} errors={errors} onChange={onChange} onSubmit={apply} />
+        <MoreFilterFields form={form} errors={errors} onChange={onChange} onSubmit={apply} />
         <NamedListSection
           list={presets}
           limit={MAX_PRESETS}

@@ -5,18 +5,17 @@ import type { Named, NamedList } from '@/data/user-data-types';
 import { useLive, useWrites } from '@/features/app-state/use-user-data';
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
-import { inputErrorMessages } from '@/i18n/messages/input-errors';
 import { Button } from '@/ui/button';
 import { RowCard } from '@/ui/card';
 import { ConfirmRow } from '@/ui/confirm-row';
 import { IconButton } from '@/ui/icon-button';
-import { Column, layout, Row } from '@/ui/layout';
+import { layout, Row } from '@/ui/layout';
 import { rowStyles } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { FieldError, TextField } from '@/ui/text-field';
+import { FieldError } from '@/ui/text-field';
 import { Touchable } from '@/ui/touchable';
-import { nameField, readForm } from './form-rules';
+import { NameForm } from './name-form';
 
 interface NamedListSectionProps<T> {
   list: NamedList<T>;
@@ -98,50 +97,5 @@ function EntryRow({ name, onLoad, onDelete }: { name: string; onLoad: () => void
         />
       )}
     </View>
-  );
-}
-
-interface NameFormProps {
-  canSave: boolean;
-  onSave: (name: string) => Promise<unknown>;
-  onCancel: () => void;
-}
-
-function NameForm({ canSave, onSave, onCancel }: NameFormProps) {
-  const [common, errorText] = [useMessages(commonMessages), useMessages(inputErrorMessages)];
-  const [text, setText] = useState('');
-  const [isSaving, setSaving] = useState(false);
-  const { value: name, errors } = readForm(nameField, text);
-  const isReady = canSave && name !== null && !isSaving;
-
-  async function save() {
-    if (!isReady) return;
-    setSaving(true);
-    await onSave(name);
-    setSaving(false);
-  }
-
-  return (
-    <Column gap={8}>
-      <TextField
-        testID="name"
-        label={common.name}
-        autoFocus
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={save}
-        error={text && errors[''] && errorText[errors['']]}
-      />
-      <Row>
-        <Button kind="quiet" label={common.cancel} onPress={onCancel} style={layout.fill} />
-        <Button
-          label={common.save}
-          disabled={!isReady}
-          onPress={save}
-          style={layout.fill}
-          testID="save-name"
-        />
-      </Row>
-    </Column>
   );
 }

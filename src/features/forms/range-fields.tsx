@@ -12,6 +12,8 @@ export interface FormProps<Form> {
   form: Form;
   errors: FormErrors;
   onChange: (change: Partial<Form>) => void;
+  /** Enter, in a field. */
+  onSubmit?: () => void;
 }
 
 type RangeForm<Name extends string> = Record<`${Name}${'Min' | 'Max'}`, string>;
@@ -42,6 +44,7 @@ export function RangeFields<Name extends string>(props: RangeFieldsProps<Name>) 
           unit={unit}
           inputMode={inputMode}
           autoCorrect={false}
+          onSubmitEditing={props.onSubmit}
           value={form[key]}
           onChangeText={(text) => onChange({ [key]: text } as Partial<typeof form>)}
           error={errors[key] && errorText[errors[key]]}

@@ -7,3 +7,6 @@ export interface LinkPart {
   /** Takes on the state that a link asks for, and gives the names of the parameters that it could not use. */
   apply: (params: LinkParams) => string[];
 }
+
+export const paramsOf = (parts: readonly LinkPart[]): LinkParams =>
+  Object.assign({}, ...parts.map((part) => part.params));

@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { defineStore } from '@/features/app-state/define-store';
-import type { LinkParams, LinkPart } from './link-part';
+import { paramsOf, type LinkParams, type LinkPart } from './link-part';
 
 interface LinkProblems {
   /** Parameters of the last link that were left out. */
@@ -26,7 +26,7 @@ export function useLink(...parts: LinkPart[]): void {
   const address = useLocalSearchParams();
   const setIgnored = useLinkProblems((state) => state.setIgnored);
 
-  const fromState: LinkParams = Object.assign({}, ...parts.map((part) => part.params));
+  const fromState = paramsOf(parts);
   const fromAddress: LinkParams = Object.fromEntries(
     Object.keys(fromState).map((name) => [name, address[name]?.toString() || undefined]),
   );

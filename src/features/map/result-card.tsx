@@ -4,12 +4,11 @@ import { Legend } from '@/features/colouring/legend';
 import { useColouring, useColouringStore } from '@/features/colouring/use-colouring-store';
 import type { Shading } from '@/features/colouring/use-shading';
 import { useCountText } from '@/features/sales/use-count-text';
-import { useFillingNote } from '@/features/sales/use-filling-note';
 import { useResultNotes } from '@/features/sales/use-result-notes';
 import type { Results } from '@/features/sales/use-results';
+import { useScopeCaptions } from '@/features/sales/use-scope-captions';
 import { WidenPeriodButton } from '@/features/sales/widen-period-button';
 import { openFromMap } from '@/features/shell/navigation';
-import { useFormat } from '@/i18n/format';
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { mapMessages } from '@/i18n/messages/map';
@@ -57,8 +56,6 @@ export function ResultCard({ results, shading }: { results: Results; shading: Sh
 }
 
 function ResultCount({ results: { load, count } }: { results: Results }) {
-  const format = useFormat();
-  const fillingNote = useFillingNote(load.period);
   return (
     <Touchable
       onPress={() => openFromMap('/ranking')}
@@ -72,7 +69,7 @@ function ResultCount({ results: { load, count } }: { results: Results }) {
         <Icon glyph={ChevronRight} tone="secondary" size={16} />
       </Row>
       <Text variant="caption" tone="secondary">
-        {[load.period && format.period(load.period), fillingNote].filter(Boolean).join('\n')}
+        {useScopeCaptions(load.period).join('\n')}
       </Text>
     </Touchable>
   );

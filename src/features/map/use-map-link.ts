@@ -1,8 +1,9 @@
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '@/features/app-state/services';
 import { useColouringLink } from '@/features/colouring/use-colouring-store';
 import { useFilterLink } from '@/features/filter/use-filter-store';
-import type { LinkPart } from '@/features/links/link-part';
+import type { LinkParams, LinkPart } from '@/features/links/link-part';
 import { useLink } from '@/features/links/use-link';
 import type { Camera } from '@/geography/types';
 import { cameraLink } from './camera-link';
@@ -28,6 +29,14 @@ export function useMapLinkParts(): LinkPart[] {
 /** Keeps the map's state in the address, and its view for the next launch. */
 export function useMapLink(): void {
   useLink(...useMapLinkParts());
+
+  // The router gives the map beneath a linked screen that screen's path parameters too.
+  const navigation = useNavigation<{ setParams: (params: LinkParams) => void }>();
+  const { code, id } = useLocalSearchParams();
+  const hasStrays = useIsFocused() && !!(code ?? id);
+  useEffect(() => {
+    if (hasStrays) navigation.setParams({ code: undefined, district: undefined, id: undefined });
+  }, [hasStrays, navigation]);
 
   const { settings } = useServices().userData;
   const isChosen = useCameraStore((state) => state.isChosen);

@@ -18,20 +18,26 @@ export function PlaceSearchScreen() {
   const { findPlace } = useMessages(mapMessages);
   const { camera, size } = useCameraStore((state) => state.viewport);
   const moveTo = useCameraStore((state) => state.moveTo);
-  const searchCodes = useSearchStore((state) => state.searchCodes);
+  const { searchCodes, select } = useSearchStore((state) => state);
   const { search } = useMapActions();
   const { geography } = useServices();
   const track = useAnalytics();
 
-  async function goTo({ camera, municipalityCode }: Place) {
+  async function goTo({ camera, municipalityCode, district }: Place) {
     track('place-search');
     const viewport = moveTo(camera);
     returnToMap();
     // The view of one city ward can meet too many others, and then that ward is searched alone.
     // If the outlines cannot be read, `search` reports it.
-    const isAlone = municipalityCode && (await isTooWide(geography, viewport).catch(() => false));
-    if (isAlone) searchCodes([municipalityCode]);
-    else await search(viewport);
+    const isWide = await isTooWide(geography, viewport).catch(() => false);
+    if (isWide) searchCodes(municipalityCode ? [municipalityCode] : []);
+    if (!isWide || !municipalityCode) await search(viewport);
+
+    const matched =
+      municipalityCode &&
+      district &&
+      (await geography.matchDistricts(municipalityCode, [district]).catch(() => null));
+    select(matched ? matched[0]! : null);
   }
 
   const mapSize = { width: size.width * CLEAR.width, height: size.height * CLEAR.height };

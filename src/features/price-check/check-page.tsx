@@ -78,11 +78,7 @@ export function CheckPage({ check, state, saved, onChangePlace, onStartAgain }: 
             {(outcome || lacksHistory) && <Button kind="quiet" label={t.startAgain} onPress={onStartAgain} />}
             {outcome && answer?.kind === 'estimate' && (
               <Section title={detail.similarSales}>
-                <SimilarRows
-                  sales={outcome.history.sales}
-                  rows={answer.similarRows}
-                  period={outcome.period}
-                />
+                <SimilarRows history={outcome.history} rows={answer.similarRows} />
               </Section>
             )}
             {outcome && answer?.kind === 'refusal' && (
@@ -92,7 +88,7 @@ export function CheckPage({ check, state, saved, onChangePlace, onStartAgain }: 
         }
         renderItem={({ item, index }) => (
           <CardSlice index={index} count={rows.length}>
-            <SaleRow sales={outcome!.history.sales} row={item} showsDistrict />
+            <SaleRow {...outcome!.history} row={item} />
           </CardSlice>
         )}
         ListFooterComponent={answer || saved.entry ? <SourceCredit origin={origin} /> : undefined}

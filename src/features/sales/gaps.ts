@@ -1,32 +1,38 @@
 import { groups } from 'd3-array';
-import type { QuarterState } from '@/data/fetch-cache-types';
 import { periodsOf, type Period } from '@/domain/quarter';
 import { formats } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { resultMessages } from '@/i18n/messages/results';
+import { placeName } from '@/i18n/place-name';
 import type { MunicipalitySales } from './municipality-sales';
 
-/** Quarters that a municipality lacks. No periods means all that were asked for. */
+/** Quarters that a place lacks. No periods means all that were asked for. */
 export interface Gap {
-  name: string;
+  place: { name: string; romaji: string | null };
   periods: Period[];
 }
 
-export function gapsOf(
-  loaded: readonly MunicipalitySales[],
-  isLacking: (quarter: QuarterState) => boolean,
-): Gap[] {
-  return loaded.flatMap(({ municipality: { name }, quarters }) => {
-    const lacking = quarters.filter(isLacking).map(({ quarter }) => quarter);
+/** MLIT publishes a prefecture at a time, so unpublished quarters are a prefecture's. */
+export function gapsOf(loaded: readonly MunicipalitySales[], state: 'error' | 'unpublished'): Gap[] {
+  return loaded.flatMap(({ municipality, quarters }) => {
+    const lacking = quarters.filter((each) => each.state === state).map(({ quarter }) => quarter);
     if (lacking.length === 0) return [];
-    return [{ name, periods: lacking.length === quarters.length ? [] : periodsOf(lacking) }];
+    const place =
+      state === 'error'
+        ? municipality
+        : { name: municipality.prefecture, romaji: municipality.prefectureRomaji };
+    return [{ place, periods: lacking.length === quarters.length ? [] : periodsOf(lacking) }];
   });
 }
 
-/** "和光市, 朝霞市 (2026 Q1); 練馬区". */
-export function describeGaps(gaps: readonly Gap[], language: Language): string {
-  const { list, period } = formats[language];
+/** "和光市、朝霞市（2026年Q1）; 練馬区", with at most `maxNames` for any one period. */
+export function describeGaps(gaps: readonly Gap[], language: Language, maxNames = Infinity): string {
+  const [t, { list, period }] = [resultMessages[language], formats[language]];
   return groups(gaps, ({ periods }) => list(periods.map(period)))
-    .map(([when, places]) => resultMessages[language].placesAt(list(places.map(({ name }) => name)), when))
+    .map(([when, places]) => {
+      const names = Array.from(new Set(places.map(({ place }) => placeName(place, language))));
+      const listed = list(names.slice(0, maxNames));
+      return t.placesAt(names.length > maxNames ? t.andMore(listed, names.length - maxNames) : listed, when);
+    })
     .join('; ');
 }

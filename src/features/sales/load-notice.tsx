@@ -8,11 +8,14 @@ import { Notice } from '@/ui/notice';
 import { useMissingText } from './use-missing-text';
 import { useRefreshSales, type SalesLoad } from './use-sales';
 
+/** More would cover the map. The Ranking names them all. */
+const NAMES_OVER_THE_MAP = 3;
+
 /** Says what a load lacks and why, with Retry. Shows nothing when all is well. */
 export function LoadNotice({ load, floating }: { load: SalesLoad; floating?: boolean }) {
   const [t, common, language] = [useMessages(resultMessages), useMessages(commonMessages), useLanguage()];
   const refresh = useRefreshSales();
-  const missing = useMissingText(load);
+  const missing = useMissingText(load, floating ? NAMES_OVER_THE_MAP : undefined);
 
   const problems = load.loaded.flatMap(({ quarters }) => quarters.filter((quarter) => 'reason' in quarter));
   const reasons = [load.proxyFailure, ...problems.map(({ reason }) => reason)];

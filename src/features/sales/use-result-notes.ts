@@ -22,7 +22,7 @@ export function useResultNotes(
   const unrecorded = sum(parts, ({ unrecordedCount }) => unrecordedCount);
   const unreadable = sum(parts, ({ unreadableCount }) => unreadableCount);
   const first = FIRST_QUARTER[parts[0].sales.scope.category];
-  const unpublished = gapsOf(loaded, ({ state }) => state === 'unpublished');
+  const unpublished = gapsOf(loaded, 'unpublished');
   const isPublished = loaded.some(({ quarters }) => quarters.some(({ state }) => state !== 'unpublished'));
   const notes = [
     period.from < first && t.beforeContractPrices,

@@ -6,6 +6,7 @@ import type { Transaction } from '@/domain/transaction';
 import { useServices } from '@/features/app-state/services';
 import { useLive } from '@/features/app-state/use-user-data';
 import { TransactionRow } from '@/features/detail/transaction-row';
+import { usePlaceName } from '@/features/detail/use-place-name';
 import { useOpenTransaction } from '@/features/detail/use-transaction';
 import { ExportSavedButton } from '@/features/export/export-saved-button';
 import { CheckRow } from '@/features/price-check/check-row';
@@ -57,22 +58,19 @@ const Gap = () => <View style={{ height: 12 }} />;
 
 const SavedEntry = memo(function SavedEntry({ entry }: { entry: Entry }) {
   const { priceChecks, savedTransactions } = useServices().userData;
-  const open = useOpenTransaction();
-  if (isCheck(entry)) {
-    return (
-      <SavedCard list={priceChecks} entry={entry}>
-        <CheckRow check={entry.snapshot} />
-      </SavedCard>
-    );
-  }
-  const { snapshot } = entry;
-  return (
+  return isCheck(entry) ? (
+    <SavedCard list={priceChecks} entry={entry}>
+      <CheckRow check={entry.snapshot} />
+    </SavedCard>
+  ) : (
     <SavedCard list={savedTransactions} entry={entry}>
-      <TransactionRow
-        sale={snapshot}
-        place={snapshot.municipality + snapshot.district}
-        onPress={() => open(snapshot)}
-      />
+      <SnapshotRow sale={entry.snapshot} />
     </SavedCard>
   );
 });
+
+function SnapshotRow({ sale }: { sale: Transaction }) {
+  const open = useOpenTransaction();
+  const { municipality, district } = usePlaceName(sale);
+  return <TransactionRow sale={sale} place={`${municipality} · ${district}`} onPress={() => open(sale)} />;
+}

@@ -1,5 +1,6 @@
 import type { Settings } from '@/data/user-data-types';
-import { AREA_UNITS } from '@/domain/unit-price';
+import { UNIT_METRIC } from '@/domain/statistics';
+import { AREA_UNITS, type AreaUnit } from '@/domain/unit-price';
 import { useServices } from '@/features/app-state/services';
 import { useMeta } from '@/features/app-state/use-meta';
 import { useLive, useWrites } from '@/features/app-state/use-user-data';
@@ -27,6 +28,16 @@ export function SettingsScreen() {
   const origin = useMeta().meta?.origin;
   const writes = useWrites();
   const update = (change: Partial<Settings>) => writes.watch(settings.update(change));
+  const { chosen: colouring, choose } = useColouringStore((state) => state);
+
+  function changeUnit(unit: AreaUnit) {
+    void update({ areaUnit: unit });
+    // A manual range is in the old unit's prices, so it keeps its metric.
+    const follows =
+      colouring?.metric === UNIT_METRIC[areaUnit] && (colouring.manualMin ?? colouring.manualMax) === null;
+    if (follows) choose({ ...colouring, metric: UNIT_METRIC[unit] });
+  }
+
   const languageNames = { device: t.deviceLanguage, ja: '日本語', en: 'English' };
 
   return (
@@ -48,7 +59,7 @@ export function SettingsScreen() {
             options={AREA_UNITS}
             labelOf={(unit) => format.unit[unit]}
             value={areaUnit}
-            onChange={(chosen) => update({ areaUnit: chosen })}
+            onChange={changeUnit}
           />
         </Section>
         <DefaultScheme onChange={(defaultSchemeId) => update({ defaultSchemeId })} />

@@ -1,8 +1,9 @@
 import { Stack, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useKeptOverReload } from '@/features/links/use-kept-over-reload.web';
 import { MapScreen } from '@/features/map/map-screen';
-import { useMapLink } from '@/features/map/use-map-link';
+import { useMapLink, useMapLinkParts } from '@/features/map/use-map-link';
 import { useLanguage } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { layout } from '@/ui/layout';
@@ -25,6 +26,7 @@ export function Navigator() {
 
   return (
     <View role="main" style={layout.fill}>
+      <MapStateKeeper />
       <div inert={isOpen && !isWide} style={{ display: 'flex', flex: 1, minHeight: 0 }}>
         <MapScreen coveredLeft={isOpen && isWide ? SIDE_PANEL_REACH : 0} />
       </div>
@@ -33,6 +35,12 @@ export function Navigator() {
       </WebPanel>
     </View>
   );
+}
+
+/** First in the tree, so that whatever the address says is applied after it. */
+function MapStateKeeper() {
+  useKeptOverReload(useMapLinkParts());
+  return null;
 }
 
 export function HomeRoute() {

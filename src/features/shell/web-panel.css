@@ -17,11 +17,26 @@
   align-self: center;
   width: 36px;
   height: 4px;
-  padding: 6px 50px 22px;
+  padding: 6px 30px 44px;
   background: currentColor content-box;
   opacity: 0.4;
   cursor: grab;
   touch-action: none;
+}
+
+/* Takes the second half of a double tap, which would land on the screen that the first half opened. */
+.tap-shield {
+  position: absolute;
+  z-index: 2;
+  inset: 0;
+  visibility: hidden;
+  animation: shield 300ms;
+}
+
+@keyframes shield {
+  from {
+    visibility: visible;
+  }
 }
 
 @media (prefers-reduced-motion: no-preference) {

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useRef, useState, type PointerEvent, type ReactNode } from 'react';
 import { radius, useTheme } from '@/ui/theme';
 import { goBack, returnToMap } from './navigation';
@@ -64,6 +65,7 @@ export function WebPanel({ isOpen, isWide, share, children }: WebPanelProps) {
         {!isWide && <div className="grabber" style={{ color: theme.secondary }} {...handle} />}
         {children}
       </div>
+      <div key={usePathname()} className="tap-shield" />
     </div>
   );
 }

@@ -126,7 +126,7 @@ export const answerMessages = defineMessages({
     unpricedType:
       'Prices of farmland and forest turn on things that the records leave out, such as permission to build.',
     tooFewSales: (count: number, needed: number, municipality: string) =>
-      `An estimate needs ${needed} comparable sales in five years, and ${municipality} has ${count > 0 ? `only ${count}` : 'none'}.`,
+      `An estimate needs ${needed} comparable sales in five years, and ${municipality} has ${count > 0 ? `only ${count}` : 'none'}. Commercial property, auctions and other unusual sales do not count.`,
     oddity: {
       landAreaSqm:
         'Nothing comparable sold here has a land area near this one. Check the figure and its unit.',
@@ -180,7 +180,7 @@ export const answerMessages = defineMessages({
     noEstimate: '推定できません',
     unpricedType: '農地・林地の価格は、転用の可否など記録にない条件で大きく変わるため、推定の対象外です。',
     tooFewSales: (count, needed, municipality) =>
-      `推定には比較できる取引が過去5年で${needed}件必要ですが、${municipality}には${count > 0 ? `${count}件しか` : ''}ありません。`,
+      `推定には比較できる取引が過去5年で${needed}件必要ですが、${municipality}には${count > 0 ? `${count}件しか` : ''}ありません。事業用や商業地の物件、競売などの特殊な取引は数えません。`,
     oddity: {
       landAreaSqm: '土地面積が近い取引がありません。数値と単位を確認してください。',
       floorAreaSqm: '床面積が近い取引がありません。数値と単位を確認してください。',
