@@ -1,13 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
-import { useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { LanguageContext } from '@/i18n/language';
 import { openServices, ServicesContext, type AppInputs, type Services } from './services';
 import { useSetting } from './use-user-data';
 
 export function AppProviders({ inputs, children }: { inputs: AppInputs; children: ReactNode }) {
   const [services, setServices] = useState<Services>();
-  useEffect(() => void openServices(inputs).then(setServices), [inputs]);
+  // As a transition, the first render yields as it goes.
+  useEffect(
+    () => void openServices(inputs).then((opened) => startTransition(() => setServices(opened))),
+    [inputs],
+  );
   if (!services) return null;
   return (
     <ServicesContext value={services}>
