@@ -1,3 +1,4 @@
+import { greatest, rollups, sum } from 'd3-array';
 import { MLIT_FIELDS, type MlitField, type MlitRow } from './mlit-row';
 
 /**
@@ -27,8 +28,6 @@ export interface RowRange {
 export const FIRST_CODE_UNIT = 35;
 /** Codes stay below the UTF-16 surrogates, which not every store keeps intact. */
 const MAX_VALUES = 0xd800 - FIRST_CODE_UNIT;
-/** Arguments to one call; engines limit them. */
-const CHUNK = 8192;
 
 export const codeAt = ({ codes }: CodedColumn, row: number): number =>
   codes === '' ? 0 : codes.charCodeAt(row) - FIRST_CODE_UNIT;
@@ -49,6 +48,11 @@ export const rowAt = (table: RowTable, row: number): Required<MlitRow> =>
 export const decodeRows = ({ table, start, end }: RowRange): Required<MlitRow>[] =>
   Array.from({ length: end - start }, (_, index) => rowAt(table, start + index));
 
+function unitOf(code: number): string {
+  if (code >= MAX_VALUES) throw new RangeError(`A column holds at most ${MAX_VALUES} distinct values.`);
+  return String.fromCharCode(code + FIRST_CODE_UNIT);
+}
+
 function encodeColumn(cells: string[]): CodedColumn {
   const counts = new Map<string, number>();
   for (const cell of cells) counts.set(cell, (counts.get(cell) ?? 0) + 1);
@@ -58,13 +62,8 @@ function encodeColumn(cells: string[]): CodedColumn {
   );
   if (values.length < 2) return { values, codes: '' };
 
-  const unitOf = new Map(values.map((value, code) => [value, code + FIRST_CODE_UNIT]));
-  if (unitOf.size > MAX_VALUES) throw new RangeError(`A column holds at most ${MAX_VALUES} distinct values.`);
-  let codes = '';
-  for (let start = 0; start < cells.length; start += CHUNK) {
-    codes += String.fromCharCode(...cells.slice(start, start + CHUNK).map((cell) => unitOf.get(cell)!));
-  }
-  return { values, codes };
+  const units = new Map(values.map((value, code) => [value, unitOf(code)]));
+  return { values, codes: cells.map((cell) => units.get(cell)).join('') };
 }
 
 export const encodeRows = (rows: readonly MlitRow[]): RowTable => ({
@@ -72,14 +71,42 @@ export const encodeRows = (rows: readonly MlitRow[]): RowTable => ({
   columns: byField((field) => encodeColumn(rows.map((row) => row[field] ?? ''))),
 });
 
-/**
- * One table of the given rows, in order. Neighbouring ranges of one table are cut out without
- * recoding, so the result's dictionaries may hold values that none of its rows use.
- */
+const countRows = (ranges: readonly RowRange[]) => sum(ranges, ({ start, end }) => end - start);
+
+/** The table with most of the rows keeps its codes, so refreshing one quarter of twenty recodes only that one. */
+function joinColumn(
+  ranges: readonly RowRange[],
+  largest: RowTable | undefined,
+  field: MlitField,
+): CodedColumn {
+  const units = new Map<string, string>();
+  function unitFor(value: string) {
+    if (!units.has(value)) units.set(value, unitOf(units.size));
+    return units.get(value)!;
+  }
+  const keptValues = largest?.columns[field].values ?? [];
+  keptValues.forEach(unitFor);
+  const keepsCodes = units.size === keptValues.length;
+
+  const parts = ranges.map(({ table, start, end }) => {
+    const column = table.columns[field];
+    if (column.codes === '') return unitFor(column.values[0]!).repeat(end - start);
+    if (table === largest && keepsCodes) return column.codes.slice(start, end);
+    const [known, cells]: [string[], string[]] = [new Array<string>(column.values.length), []];
+    for (let row = start; row < end; row++) {
+      const code = codeAt(column, row);
+      cells.push((known[code] ??= unitFor(column.values[code]!)));
+    }
+    return cells.join('');
+  });
+  return { values: Array.from(units.keys()), codes: units.size > 1 ? parts.join('') : '' };
+}
+
+/** One table of the given rows, in order. Its dictionaries may hold values that none of its rows use. */
 export function joinRanges(allRanges: readonly RowRange[]): RowTable {
   const ranges = allRanges.filter(({ start, end }) => end > start);
   const [first] = ranges;
-  const rowCount = ranges.reduce((sum, { start, end }) => sum + end - start, 0);
+  const rowCount = countRows(ranges);
   const followsOn = (range: RowRange, index: number) =>
     index === 0 || (range.table === first?.table && range.start === ranges[index - 1]!.end);
 
@@ -91,13 +118,7 @@ export function joinRanges(allRanges: readonly RowRange[]): RowTable {
     return { rowCount, columns: byField((field) => cut(first.table.columns[field])) };
   }
 
-  const cellsOf = (field: MlitField) => {
-    const cells: string[] = [];
-    for (const { table, start, end } of ranges) {
-      const column = table.columns[field];
-      for (let row = start; row < end; row++) cells.push(valueAt(column, row));
-    }
-    return cells;
-  };
-  return { rowCount, columns: byField((field) => encodeColumn(cellsOf(field))) };
+  const rowCounts = rollups(ranges, countRows, ({ table }) => table);
+  const [largest] = greatest(rowCounts, ([, count]) => count) ?? [];
+  return { rowCount, columns: byField((field) => joinColumn(ranges, largest, field)) };
 }
