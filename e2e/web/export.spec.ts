@@ -98,7 +98,9 @@ test('a partial result says so in the file’s name and in every row', async ({ 
   const { name, rows } = await exportFile(page);
   expect(name).toMatch(/_partial\.csv$/);
   expect(rows).toHaveLength(count);
-  expect(rows.filter((row) => !/^練馬区 \(\d{4} Q\d – /.test(row['Missing from this file']))).toEqual([]);
+  expect(
+    rows.filter((row) => !/^Nerima-ku 練馬区 \(\d{4} Q\d – /.test(row['Missing from this file'])),
+  ).toEqual([]);
 });
 
 test.describe('with 100,000 rows', () => {

@@ -69,7 +69,7 @@ test.describe('in a market of a few odd sales', () => {
       Structure: '石造',
     },
     { ...FLAT, TradePrice: '非公開' },
-    { ...FLAT, DistrictName: '（大字なし）' },
+    { ...FLAT, DistrictName: '未来の丘' },
     { ...FLAT, DistrictName: '' },
     ...quiet.map((DistrictName, index) => ({ ...FLAT, DistrictName, Area: String(60 + index * 5) })),
   ];
@@ -141,7 +141,7 @@ test.describe('in a market of a few odd sales', () => {
     page,
     app,
   }) => {
-    await page.goto('/area/13120/（大字なし）');
+    await page.goto('/area/13120/未来の丘');
     await app.see('This district is not located on the map');
     await app.returnToMap();
     const choices = page.getByTestId('district-choice');
