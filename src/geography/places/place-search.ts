@@ -50,7 +50,7 @@ async function findCandidates(index: PlaceIndex, text: string, query: PlaceQuery
   }
   async function attempt(text: string, isLoose: boolean): Promise<boolean> {
     const lookups = interpret(index, text, isLoose).flatMap((each) => look(each, isLoose));
-    await Promise.allSettled(lookups);
+    await Promise.all(lookups.map((lookup) => lookup.catch(() => {})));
     // Offline in a browser, only some of the index is at hand. That is an error only if it finds nothing.
     if (shortlist.best.length === 0) await Promise.all(lookups);
     return shortlist.best.length > 0;
