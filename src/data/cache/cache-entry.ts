@@ -1,9 +1,8 @@
 import type { RowScope } from '@/domain/mlit-row';
 import { quarterInJapan, quarterKey, yearOf, type Quarter } from '@/domain/quarter';
-import { packBundle, unpackBundle, type BundledQuarter, type RowBundle } from '@/domain/row-bundle';
+import { packBundle, unpackBundle, type RowBundle } from '@/domain/row-bundle';
 import { scopeKey } from '../scope-key';
 import type { QuarterRecords } from '../transaction-source';
-import { spliceRanges } from './splice-ranges';
 
 const HOUR_MS = 60 * 60 * 1000;
 const DAY_MS = 24 * HOUR_MS;
@@ -44,21 +43,8 @@ export function mergeQuarters(ours: CachedQuarters, theirs: CachedQuarters): Cac
 }
 
 export function packEntry(scope: RowScope, quarters: CachedQuarters): CacheEntry {
-  const inOrder = Array.from(quarters).sort(([a], [b]) => a - b);
-  const table = spliceRanges(
-    inOrder.flatMap(([, cached]) => (cached.status === 'rows' ? [cached.rows] : [])),
-  );
-  const inTable = new Map<Quarter, BundledQuarter>(quarters);
-  const fetchedAt: CacheEntry['fetchedAt'] = {};
-  let start = 0;
-  for (const [quarter, cached] of inOrder) {
-    fetchedAt[quarterKey(quarter)] = cached.fetchedAt;
-    if (cached.status !== 'rows') continue;
-    const end = start + cached.rows.end - cached.rows.start;
-    inTable.set(quarter, { status: 'rows', rows: { table, start, end } });
-    start = end;
-  }
-  return { id: scopeKey(scope), bundle: packBundle(scope, inTable), fetchedAt };
+  const times = Array.from(quarters, ([quarter, { fetchedAt }]) => [quarterKey(quarter), fetchedAt]);
+  return { id: scopeKey(scope), bundle: packBundle(scope, quarters), fetchedAt: Object.fromEntries(times) };
 }
 
 /** A missing or damaged entry holds no quarters. */
