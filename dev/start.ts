@@ -54,6 +54,8 @@ const expo = spawn(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       ...process.env,
+      // Metro cannot give an address to a lazy bundle that lies outside this Expo root.
+      EXPO_NO_METRO_LAZY: '1',
       REINFOLIB_API_KEY: undefined,
       EXPO_PUBLIC_DEV_PROXY_PORT: String(proxyPort),
     },
