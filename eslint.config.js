@@ -1,6 +1,7 @@
+import { join } from 'node:path';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
-import { defineConfig, globalIgnores } from 'eslint/config';
+import { defineConfig, includeIgnoreFile } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -73,7 +74,7 @@ const hermesRules = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/.expo', '.cache', 'android', 'data', 'dist', 'generated', 'ios', 'test-results']),
+  includeIgnoreFile(join(import.meta.dirname, '.gitignore')),
   js.configs.recommended,
   typescript.configs.recommended,
   {

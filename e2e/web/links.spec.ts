@@ -10,6 +10,7 @@ test('the address follows the view and the filter, and brings both back', async 
 
   const address = page.url();
   await app.press('open-settings');
+  await page.waitForURL('/settings');
   await page.reload();
   await app.returnToMap();
   await expect(page).toHaveURL(address);
