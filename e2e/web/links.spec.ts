@@ -50,6 +50,7 @@ test("a transaction's link opens it, and the browser's Back retraces the screens
   await page.goto(KIKUMORI);
   await app.openFirstRow();
   await expect(page.getByTestId('back')).toBeVisible();
+  await page.waitForURL('/transaction/*');
   const other = await context.newPage();
   await other.goto(page.url());
   await expect(other.getByTestId('detail-price')).toHaveText(await app.textOf('detail-price'));

@@ -170,6 +170,7 @@ test('a place that nobody knows gets no estimate', async ({ app, page }) => {
 test('a transaction lists similar sales, each of which opens', async ({ app, page }) => {
   await page.goto('/area/13120/菊森?types=condominium');
   await app.openFirstRow();
+  await page.waitForURL('/transaction/*');
   const address = page.url();
   await app.choose('Similar sales');
   await expect(page.getByTestId('similar-sales').getByTestId('transaction-row')).toHaveText(

@@ -11,6 +11,7 @@ test('a view that is too wide offers one tap that zooms just far enough', async 
   await app.press('search-area');
   await app.press('zoom-to-search');
   await app.resultCount();
+  await page.waitForURL(/municipalities=/);
   const params = new URL(page.url()).searchParams;
   expect(params.get('municipalities').split(',').length).toBeLessThanOrEqual(20);
 
