@@ -1,8 +1,8 @@
 import { pino, type Logger } from 'pino';
 import type { Origin } from '@/domain/mlit-row';
 import { readMunicipalityCodes } from '@/geography/municipality-index';
-import { folderReader } from '../scripts/geo/folder-reader';
 import { createCounts, type Counts } from './counts';
+import { folderReader } from './folder-reader';
 import { DEFAULT_TIMINGS, type Timings } from './timings';
 
 export interface Upstream {

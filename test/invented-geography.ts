@@ -7,8 +7,8 @@ import type { MultiPolygon } from 'geojson';
 import Papa from 'papaparse';
 import { createGeography } from '@/geography/create-geography';
 import { buildGeography } from '../scripts/geo/build-geography';
-import { folderReader } from '../scripts/geo/folder-reader';
 import { SMALL_AREAS_INDEX, smallAreasPath, STATIONS_FILE, TOWNS_FILE } from '../scripts/geo/sources';
+import { folderReader } from '../server/folder-reader';
 
 /** Invented places lie on squared paper. A cell is about 450 m wide and 550 m high. */
 export const at = (x: number, y: number): [number, number] => [135 + x / 200, 35 + y / 200];

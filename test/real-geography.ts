@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createGeography } from '@/geography/create-geography';
 import { dataDir } from '../scripts/data-dir';
 import { buildGeography } from '../scripts/geo/build-geography';
-import { folderReader } from '../scripts/geo/folder-reader';
+import { folderReader } from '../server/folder-reader';
 
 /** Builds the real geography of prefectures or municipalities (`['13', '11203']`) in a temporary folder. */
 export async function buildRealGeography(prefectures: readonly string[]) {

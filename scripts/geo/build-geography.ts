@@ -9,8 +9,8 @@ import {
   type MunicipalityEntry,
 } from '@/geography/file-formats';
 import { boundsOf, innermostPoint } from '@/geography/shapes';
+import { folderReader } from '../../server/folder-reader';
 import { drawPieces } from './draw-pieces';
-import { folderReader } from './folder-reader';
 import { readSourceMunicipalities } from './municipalities';
 import { municipalityFile } from './municipality-file';
 import { buildPlaceIndex } from './places/build-place-index';

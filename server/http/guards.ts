@@ -4,7 +4,7 @@ import helmet from 'helmet';
 import { ProxyError } from '../proxy-error';
 
 /** Room for 500 phones behind one carrier's address, each making the largest search, with retries. */
-export const DEFAULT_REQUESTS_PER_MINUTE = 15_000;
+const DEFAULT_REQUESTS_PER_MINUTE = 15_000;
 
 const TILE_HOST = 'https://cyberjapandata.gsi.go.jp';
 

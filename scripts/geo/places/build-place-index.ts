@@ -13,7 +13,7 @@ import {
 } from '@/geography/places/index-formats';
 import type { Geography, Municipality } from '@/geography/types';
 import { isFormerWard } from '@/geography/ward-changes';
-import { folderReader } from '../folder-reader';
+import { folderReader } from '../../../server/folder-reader';
 import type { SourceMunicipality } from '../municipalities';
 import { writeGeodata } from '../write-geodata';
 import { borrowReadings } from './borrow-readings';

@@ -6,7 +6,7 @@ import { afterAll, expect, test } from 'vitest';
 import { sampleDistricts } from '../../../dev/sample/city';
 import { writeSampleSources } from '../../../dev/sample/geography-sources';
 import { buildGeography } from '../../../scripts/geo/build-geography';
-import { folderReader } from '../../../scripts/geo/folder-reader';
+import { folderReader } from '../../../server/folder-reader';
 import { createGeography } from '../create-geography';
 import { boundsOf } from '../viewport';
 import { QueryTooLongError } from './place';
