@@ -11,7 +11,7 @@ import { FLAT, HOUSE, salesOf, SCOPE } from './invented-rows';
 
 export const NEWEST = quarterOf(2025, 2);
 /** From west to east, about 900 m apart, and each 6% dearer than the last. */
-export const DISTRICTS = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
+const DISTRICTS = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
 
 export const pointOf = (name: string): DistrictPoint => ({
   key: name,

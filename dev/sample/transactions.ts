@@ -7,8 +7,8 @@ import { sampleDistricts } from './city';
 import { createDice, oneOf, weighted, type Dice } from './dice';
 import { inventProperty, type Market } from './properties';
 
-export const SAMPLE_PREFECTURE = '13';
-export const SAMPLE_QUARTER_COUNT = 20;
+const SAMPLE_PREFECTURE = '13';
+const SAMPLE_QUARTER_COUNT = 20;
 
 const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
 const CATEGORIES = {

@@ -5,7 +5,7 @@ import { PROJECT_ROOT } from '../data-dir';
 import { precompress } from './precompress';
 
 /** One file that needs no `node_modules`. */
-export async function bundleServer(outDir: string): Promise<void> {
+async function bundleServer(outDir: string): Promise<void> {
   await build({
     absWorkingDir: PROJECT_ROOT,
     entryPoints: ['server/main.ts'],

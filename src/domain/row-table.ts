@@ -32,7 +32,7 @@ const MAX_VALUES = 0xd800 - FIRST_CODE_UNIT;
 export const codeAt = ({ codes }: CodedColumn, row: number): number =>
   codes === '' ? 0 : codes.charCodeAt(row) - FIRST_CODE_UNIT;
 
-export const valueAt = (column: CodedColumn, row: number): string => column.values[codeAt(column, row)]!;
+const valueAt = (column: CodedColumn, row: number): string => column.values[codeAt(column, row)]!;
 
 export const wholeTable = (table: RowTable): RowRange => ({ table, start: 0, end: table.rowCount });
 

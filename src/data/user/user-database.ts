@@ -23,7 +23,7 @@ const versionOne = (fields: Record<string, TopLevelProperty>) => ({
 const NAMED = { name: { type: 'string' }, value: { type: 'object' }, createdAt: { type: 'number' } };
 const NOTED = { snapshot: { type: 'object' }, note: { type: 'string' }, savedAt: { type: 'number' } };
 
-export const COLLECTIONS = {
+const COLLECTIONS = {
   settings: versionOne({ value: { type: ['string', 'boolean', 'number', 'object', 'null'] } }),
   presets: versionOne(NAMED),
   schemes: versionOne(NAMED),

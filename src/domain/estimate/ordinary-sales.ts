@@ -4,7 +4,7 @@ import type { Rows, Sales } from '../sales';
 import { cellsOf, columnOf, type NumberColumn } from '../sales-columns';
 import type { KnownPropertyType, PropertyType } from '../transaction';
 
-export const COLUMN_OF_FIELD: Record<RequiredField, NumberColumn> = {
+const COLUMN_OF_FIELD: Record<RequiredField, NumberColumn> = {
   landAreaSqm: 'landAreaSqm',
   floorAreaSqm: 'totalFloorAreaSqm',
   buildingYear: 'buildingYear',

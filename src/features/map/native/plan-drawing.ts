@@ -4,13 +4,13 @@ import type { MapScene, Shape } from '../map-canvas-props';
 import { piecesOf, type Path } from './piece';
 
 /** A phone's map keeps every shape as a view of its own, and stutters well before a browser's does. */
-export const MAX_VERTICES = 30_000;
-export const MAX_POLYGONS = 1500;
+const MAX_VERTICES = 30_000;
+const MAX_POLYGONS = 1500;
 /** The part of that budget kept for the open district, so that opening one redraws nothing else. */
 const SELECTED_SHARE = 0.1;
 
 /** Screen points beyond the view in which shapes stand ready for a pan. */
-export const VIEW_MARGIN = 120;
+const VIEW_MARGIN = 120;
 /** Screen points beyond the view at which long outlines are cut: further than one drag goes. */
 const CUT_MARGIN = 600;
 
